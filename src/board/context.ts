@@ -1,0 +1,18 @@
+import { createContext, useContext, useLayoutEffect } from 'react';
+import type { Board, StoreClass } from './board';
+
+export const BoardContext = createContext<Board | null>(null);
+
+export function useBoard(): Board {
+  const board = useContext(BoardContext);
+  if (!board) throw new Error('No board above this component');
+  return board;
+}
+
+export const useStore = <S>(Store: StoreClass<S>): S => useBoard().get(Store);
+
+/** While a form is unsaved, leaving it asks first, the slide show wakes back to it, and updates wait. */
+export function useDraft(unsaved: boolean): void {
+  const { presence } = useBoard();
+  useLayoutEffect(() => (unsaved ? presence.holdDraft() : undefined), [presence, unsaved]);
+}

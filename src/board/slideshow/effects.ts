@@ -1,0 +1,3 @@
+import type { Board } from '../board';
+
+export function startSlideshowEffects(_board: Board): void {} // PLACEHOLDER

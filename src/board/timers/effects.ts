@@ -1,0 +1,3 @@
+import type { Board } from '../board';
+
+export function startTimersEffects(_board: Board): void {} // PLACEHOLDER

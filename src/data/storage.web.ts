@@ -1,0 +1,99 @@
+import { openDB, type IDBPDatabase } from 'idb';
+import { SCHEMA_VERSION, TABLE_NAMES, type TableName } from '../domain/records/tables';
+import type { Row } from '../domain/records/rows';
+import { NewerDataError, StaleDataError, type OpenStorage, type RowWrite, type Where } from './storage.types';
+
+/** Holds the count of batches ever stored. A tab may write only on top of the count that it has read. */
+const META = '_meta';
+const REVISION = 'revision';
+
+function connect(name: string, onLost: () => void): Promise<IDBPDatabase> {
+  const opening = openDB(name, SCHEMA_VERSION, {
+    // Rows need no migration: a missing column reads as its field's fallback.
+    upgrade(db) {
+      if (!db.objectStoreNames.contains(META)) db.createObjectStore(META);
+      for (const table of TABLE_NAMES) {
+        if (!db.objectStoreNames.contains(table)) db.createObjectStore(table, { keyPath: 'id' });
+      }
+    },
+    blocking() {
+      void opening.then((db) => db.close());
+      onLost();
+    },
+    terminated: onLost,
+  });
+  return opening.catch((error: Error) => {
+    onLost();
+    throw error.name === 'VersionError' ? new NewerDataError() : error;
+  });
+}
+
+export const openStorage: OpenStorage = async (name) => {
+  // Browsers drop connections (Safari does so routinely), so each use reopens a lost one.
+  let connection: Promise<IDBPDatabase> | null = null;
+  const database = (): Promise<IDBPDatabase> => (connection ??= connect(name, () => (connection = null)));
+  await database();
+
+  let revision = 0;
+  const signal = `${name}:${REVISION}`;
+  let stopListening = (): void => {};
+
+  async function select(table: TableName, where?: Where): Promise<Row[]> {
+    const { store } = (await database()).transaction(table);
+    if (where?.column === 'id') return (await Promise.all(where.oneOf.map((id) => store.get(id)))).filter(Boolean);
+    const rows: Row[] = await store.getAll();
+    const wanted = new Set<unknown>(where?.oneOf);
+    return where ? rows.filter((row) => wanted.has(row[where.column])) : rows;
+  }
+
+  async function write(writes: readonly RowWrite[]): Promise<void> {
+    const stores = [META, ...new Set(writes.map((entry) => entry.table))];
+    const transaction = (await database()).transaction(stores, 'readwrite', { durability: 'strict' });
+    const meta = transaction.objectStore(META);
+    if (((await meta.get(REVISION)) ?? 0) !== revision) throw new StaleDataError();
+    const requests: Promise<unknown>[] = [transaction.done, meta.put(revision + 1, REVISION)];
+    try {
+      for (const entry of writes) {
+        const store = transaction.objectStore(entry.table);
+        requests.push('put' in entry ? store.put(entry.put) : store.delete(entry.remove));
+      }
+    } catch (error) {
+      // Left alone, the transaction would commit the requests made so far.
+      transaction.abort();
+      requests.unshift(Promise.reject(error));
+    }
+    await Promise.all(requests);
+    revision++;
+    try {
+      // Storage events reach other tabs in every supported browser; BroadcastChannel needs Safari 15.4.
+      localStorage.setItem(signal, String(revision));
+    } catch {
+      // Other tabs then catch up at their next write.
+    }
+  }
+
+  return {
+    async read(tables) {
+      const transaction = (await database()).transaction([META, ...tables]);
+      const [stored, ...rows] = await Promise.all([
+        transaction.objectStore(META).get(REVISION),
+        ...tables.map((table) => transaction.objectStore(table).getAll()),
+      ]);
+      revision = stored ?? 0;
+      return rows;
+    },
+    select,
+    adapter: async () => (await import('./indexedDbAdapter')).indexedDbAdapter(name, { select, write }),
+    onOutsideChange(listener) {
+      const onStorage = (event: StorageEvent): void => {
+        if (event.key === signal) listener();
+      };
+      globalThis.addEventListener?.('storage', onStorage);
+      stopListening = () => globalThis.removeEventListener?.('storage', onStorage);
+    },
+    close() {
+      stopListening();
+      void connection?.then((db) => db.close());
+    },
+  };
+};

@@ -1,0 +1,3 @@
+import type { Screen } from './types';
+
+export const screen = {} as Screen; // PLACEHOLDER

@@ -1,0 +1,3 @@
+import type { Share } from './types';
+
+export const share = {} as Share; // PLACEHOLDER

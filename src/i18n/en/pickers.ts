@@ -1,0 +1,15 @@
+export const pickerWords = {
+  noDate: 'No date',
+  noTime: 'No time',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  previousYear: 'Previous year',
+  nextYear: 'Next year',
+  hour: 'Hour',
+  minute: 'Minute',
+  period: 'Morning or afternoon',
+  minuteEarlier: 'One minute earlier',
+  minuteLater: 'One minute later',
+  clear: 'Clear',
+  backspace: 'Delete last digit',
+};

@@ -1,0 +1,16 @@
+export const settingsWords = {
+  title: 'Settings',
+  family: 'Family and calendar',
+  kitchen: 'Lists, chores and dinners',
+  tablet: 'This tablet',
+  appearance: 'Day and night',
+  theme: 'Theme',
+  themes: { day: 'Day', night: 'Night', auto: 'Automatic' },
+  nightStart: 'Night starts',
+  nightEnd: 'Night ends',
+  noNight: 'Night starts and ends at the same time, so the board stays in its day colours.',
+  dateAndTime: 'Date and time',
+  clock: 'Clock',
+  clocks: { twelve: '12-hour', twentyFour: '24-hour' },
+  weekStart: 'Week starts on',
+};

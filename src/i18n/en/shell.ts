@@ -1,0 +1,28 @@
+export const shellWords = {
+  places: {
+    Home: 'Home',
+    Calendar: 'Calendar',
+    Upcoming: 'Upcoming',
+    Lists: 'Lists',
+    Chores: 'Chores',
+    Dinners: 'Dinners',
+    Timer: 'Timer',
+    Notes: 'Notes',
+    Settings: 'Settings',
+  },
+  navigation: 'Screens',
+  more: 'More',
+  discardTitle: 'Leave without saving?',
+  discardDetail: 'What you entered here will be lost.',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+  dismissMessage: 'Close message',
+  screenNotLoaded: 'That screen could not be loaded. Try again, or restart the board.',
+  crashTitle: 'Something went wrong',
+  crashDetail: 'Everything that you saved is safe. The board goes back to Home in a moment.',
+  tileCrashed: 'This could not be shown.',
+  openFailedTitle: 'The board cannot open its storage',
+  openFailedDetail:
+    'Nothing has been erased. Check that this device has free space and allows the board to store data. It tries again by itself.',
+  newerTitle: 'Update the app',
+};

@@ -1,0 +1,1 @@
+// PLACEHOLDER: removes the built-ins that Hermes lacks.
