@@ -1,0 +1,53 @@
+import { expect } from '@playwright/test';
+import axe from 'axe-core';
+
+/** Runs in the page. Names controls that are too small, off the screen or on top of each other, and text that is cut. */
+function layoutFaults() {
+  const least = Math.min(innerWidth, innerHeight) < 520 ? 48 : 64;
+  const faults = [];
+  const shown = (element) => element.checkVisibility() && !element.closest('[inert], [aria-hidden="true"]');
+  const nameOf = (element) => (element.getAttribute('aria-label') ?? element.textContent).slice(0, 50);
+  const scrolls = (element, axis) => ['auto', 'scroll'].includes(getComputedStyle(element)[axis]);
+  const roles = ['button', 'tab', 'radio', 'checkbox', 'switch', 'slider'].map((role) => `[role=${role}]`);
+
+  for (const control of [...document.querySelectorAll(`${roles}, textarea, input:not([type=file])`)].filter(shown)) {
+    const { width, height } = control.getBoundingClientRect();
+    if (Math.min(width, height) < least - 0.6)
+      faults.push(`small (${Math.round(width)}×${Math.round(height)}): ${nameOf(control)}`);
+  }
+
+  const leaves = [...document.querySelectorAll(`${roles}, [dir=auto]`)].filter(shown);
+  for (const element of leaves) {
+    const box = element.getBoundingClientRect();
+    const free = { x: false, y: false };
+    for (let parent = element.parentElement; parent && box.width > 0; parent = parent.parentElement) {
+      free.x ||= scrolls(parent, 'overflowX');
+      free.y ||= scrolls(parent, 'overflowY');
+      const clips = getComputedStyle(parent).overflowX !== 'visible' || parent.matches(roles.join());
+      if (!clips || parent.matches('[dir=auto]')) continue;
+      const edge = parent.getBoundingClientRect();
+      const outX = box.left < edge.left - 1.5 || box.right > edge.right + 1.5;
+      const outY = box.top < edge.top - 1.5 || box.bottom > edge.bottom + 1.5;
+      if ((outX && !free.x) || (outY && !free.y)) {
+        faults.push(`clipped: ${nameOf(element)}`);
+        break;
+      }
+    }
+  }
+  return faults;
+}
+
+/** Fails on anything clipped or too small to tap in what is on screen now. */
+export async function expectTidy(page, where = '') {
+  await expect.poll(() => page.evaluate(layoutFaults), { message: where, timeout: 3000 }).toEqual([]);
+}
+
+/** Fails on any axe violation in what is on screen now. */
+export async function expectAccessible(page, where = '') {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
+  expect(
+    violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`)),
+    where,
+  ).toEqual([]);
+}

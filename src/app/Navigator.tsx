@@ -1,0 +1,130 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  StackActions,
+  useIsFocused,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import type { ParamListBase } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useContext, useLayoutEffect, useMemo, useState, type ComponentType, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardContext } from '../ui/activity';
+import type { RouteName } from '../ui/navigation';
+import { themedStyles, useTheme } from '../ui/theme';
+import { useBackButton } from './backButton';
+import { Rail } from './Rail';
+import type { Place, Router } from './router';
+import { SCREENS, TABS, isTab, type TabName } from './routes';
+
+const Stack = createNativeStackNavigator<ParamListBase>();
+const Tabs = createBottomTabNavigator<ParamListBase>();
+
+const MAIN = 'Tabs';
+const PAGES = (Object.keys(SCREENS) as RouteName[]).filter((route) => !isTab(route));
+const NO_PARAMS = {};
+// Wet glass makes stray swipes, and a slide is time in which a tap does nothing.
+const STACK_OPTIONS = { headerShown: false, gestureEnabled: false, animation: 'none' } as const;
+const TAB_OPTIONS = { headerShown: false };
+const UNTITLED = { enabled: false };
+const noBar = (): null => null;
+
+interface RouteProps {
+  route: { name: string; params?: object };
+}
+
+function Page({ route }: RouteProps): ReactNode {
+  const Screen = SCREENS[route.name as RouteName] as ComponentType<{ params: object }>;
+  return <Screen params={route.params ?? NO_PARAMS} />;
+}
+
+/** A tab that is out of sight is unmounted, so that it does no work. One under an open page keeps its place. */
+function Tab({
+  route,
+  navigation,
+}: RouteProps & { navigation: { getState(): { index: number; routeNames: string[] } } }): ReactNode {
+  useIsFocused();
+  const { index, routeNames } = navigation.getState();
+  return routeNames[index] === route.name && <Page route={route} />;
+}
+
+const TabScreens = (): ReactNode => (
+  <Tabs.Navigator tabBar={noBar} screenOptions={TAB_OPTIONS} backBehavior="none">
+    {TABS.map((name) => (
+      <Tabs.Screen key={name} name={name} component={Tab} />
+    ))}
+  </Tabs.Navigator>
+);
+
+const stateFor = ({
+  route: name,
+  params,
+}: Place): { routes: { name: string; params?: object; state?: { routes: { name: string }[] } }[] } => {
+  const routes = [{ name, params }];
+  return { routes: isTab(name) ? [{ name: MAIN, state: { routes } }] : routes };
+};
+
+export function Navigator({ router, entry }: { router: Router; entry: Place }): ReactNode {
+  const { colors, night, portrait } = useTheme();
+  const styles = useStyles();
+  const keyboardOpen = useContext(KeyboardContext);
+  const navigation = useNavigationContainerRef<ParamListBase>();
+  const [tab, setTab] = useState<TabName | null>(isTab(entry.route) ? entry.route : null);
+
+  useLayoutEffect(() => {
+    router.stack = {
+      open({ route, params }) {
+        if (isTab(route)) {
+          setTab(route);
+          navigation.resetRoot(stateFor({ route, params }));
+        } else if (navigation.getCurrentRoute()?.name !== route) {
+          navigation.dispatch(StackActions.push(route, params));
+        }
+      },
+      pop() {
+        if (!navigation.canGoBack()) return false;
+        navigation.goBack();
+        return true;
+      },
+    };
+    return () => void (router.stack = null);
+  }, [router, navigation]);
+  // React Navigation has just added its own listener, which knows nothing of dialogs and unsaved forms. The latest wins.
+  useBackButton();
+
+  const stack = useMemo(() => {
+    const base = night ? DarkTheme : DefaultTheme;
+    const theme = { ...base, colors: { ...base.colors, background: colors.background } };
+    return (
+      <NavigationContainer ref={navigation} theme={theme} initialState={stateFor(entry)} documentTitle={UNTITLED}>
+        <Stack.Navigator screenOptions={STACK_OPTIONS}>
+          <Stack.Screen name={MAIN} component={TabScreens} />
+          {PAGES.map((name) => (
+            <Stack.Screen key={name} name={name} component={Page} />
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+    );
+  }, [navigation, entry, night, colors]);
+
+  return (
+    <View style={styles.frame}>
+      {!(keyboardOpen && portrait) && <Rail current={tab} />}
+      <View role="main" style={styles.page}>
+        {stack}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ insets, portrait }) => ({
+  frame: { flex: 1, flexDirection: portrait ? 'column-reverse' : 'row' },
+  page: {
+    flex: 1,
+    paddingTop: insets.top,
+    paddingRight: insets.right,
+    ...(portrait ? { paddingLeft: insets.left } : { paddingBottom: insets.bottom }),
+  },
+}));

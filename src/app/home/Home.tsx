@@ -1,0 +1,104 @@
+import Settings from 'lucide-react-native/icons/settings';
+import { computed } from 'mobx';
+import { observer } from 'mobx-react-lite';
+import { useMemo, type ComponentType, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useBoard } from '../../board/context';
+import { CountdownsTile, TodayTile } from '../../features/calendar';
+import { ChoresTile, useHasChoresTile } from '../../features/chores';
+import { DinnerTile, useHasDinnerTile } from '../../features/dinners';
+import { ShoppingTile, TodoTile } from '../../features/lists';
+import { NotesTile } from '../../features/notes';
+import { SafetyBanner, useHasSafetyBanner } from '../../features/safety';
+import { PhotoTile } from '../../features/slideshow';
+import { TimerTile } from '../../features/timers';
+import { shellWords as say } from '../../i18n/en/shell';
+import { Card } from '../../ui/Box';
+import { Icon } from '../../ui/Icon';
+import { useGo } from '../../ui/navigation';
+import { Press } from '../../ui/Press';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import type { TileSize } from '../../ui/Tile';
+import { Contained } from '../Contained';
+import { ClockTile } from './ClockTile';
+import { DRIFT, homeLayout, type TileName } from './layout';
+import { Scroller } from './Scroller';
+
+function GearTile(size: TileSize): ReactNode {
+  const { colors, radius, dp } = useTheme();
+  const go = useGo();
+  return (
+    <Press
+      label={say.places.Settings}
+      onPress={() => go.to('Settings')}
+      style={{
+        ...size,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radius,
+        backgroundColor: colors.surface,
+      }}
+    >
+      <Icon icon={Settings} tone="muted" size={dp(44)} />
+    </Press>
+  );
+}
+
+const TILES: Record<TileName, ComponentType<TileSize>> = {
+  banner: SafetyBanner,
+  clock: ClockTile,
+  today: TodayTile,
+  countdowns: CountdownsTile,
+  shopping: ShoppingTile,
+  todo: TodoTile,
+  photo: PhotoTile,
+  timer: TimerTile,
+  notes: NotesTile,
+  gear: GearTile,
+  chores: ChoresTile,
+  dinner: DinnerTile,
+};
+
+/** Against burn-in, everything moves a little each hour. */
+const Drifting = observer(function Drifting({ height, children }: { height: number; children: ReactNode }): ReactNode {
+  const { clock } = useBoard();
+  const hour = useMemo(() => computed(() => +clock.minute.slice(0, 2)), [clock]).get();
+  const offset = (step: number): number => ((step % 3) - 1) * DRIFT;
+  return (
+    <View style={{ height: height - DRIFT, left: offset(hour), top: offset(Math.floor(hour / 3)) }}>{children}</View>
+  );
+});
+
+const crashed = (
+  <Card grow>
+    <Text size="caption" tone="muted">
+      {say.tileCrashed}
+    </Text>
+  </Card>
+);
+
+export const Home = observer(function Home(): ReactNode {
+  const theme = useTheme();
+  const { frames, height } = homeLayout(theme, {
+    banner: useHasSafetyBanner(),
+    chores: useHasChoresTile(),
+    dinner: useHasDinnerTile(),
+  });
+  return (
+    <Scroller>
+      <Drifting height={height}>
+        {[...frames].map(([name, frame]) => {
+          const Tile = TILES[name];
+          return (
+            <View key={name} style={{ position: 'absolute', ...frame }}>
+              <Contained instead={crashed}>
+                <Tile width={frame.width} height={frame.height} />
+              </Contained>
+            </View>
+          );
+        })}
+      </Drifting>
+    </Scroller>
+  );
+});

@@ -1,0 +1,1 @@
+export { DateTimeSettings, ThemeSettings } from './AppearanceSettings';

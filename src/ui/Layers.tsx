@@ -1,0 +1,80 @@
+import { observable, runInAction } from 'mobx';
+import { observer } from 'mobx-react-lite';
+import { createContext, useContext, useId, useLayoutEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { coveredProps } from './platformProps';
+
+/** From the bottom up. Screens lie under them all. */
+const LEVELS = { dialog: 1, slideShow: 2, reminder: 4, wipe: 5, alarm: 6 };
+/** Passing messages show over the slide show, and cover nothing. */
+export const NOTICE_LEVEL = 3;
+
+interface LayerProps {
+  level: keyof typeof LEVELS;
+  /** What Escape and Android's back button do while this is on top. Without it they do nothing. */
+  onBack?: () => void;
+  children: ReactNode;
+}
+
+export class LayerStack {
+  readonly layers = observable.map<string, LayerProps>(undefined, { deep: false });
+
+  /** The highest level wins, and within a level the latest. */
+  top(): [string, LayerProps] | undefined {
+    return [...this.layers].reduce<[string, LayerProps] | undefined>(
+      (best, entry) => (best && LEVELS[best[1].level] > LEVELS[entry[1].level] ? best : entry),
+      undefined,
+    );
+  }
+}
+
+const StackContext = createContext(new LayerStack());
+
+export const useLayers = (): LayerStack => useContext(StackContext);
+
+/**
+ * Covers the whole display, from wherever it is rendered, and puts all below it out of reach.
+ * React Native's `Modal` is a window of its own, which a ringing timer could not cover.
+ */
+export function Layer(props: LayerProps): ReactNode {
+  const { layers } = useLayers();
+  const id = useId();
+  useLayoutEffect(() => runInAction(() => void layers.set(id, props)));
+  useLayoutEffect(() => () => runInAction(() => void layers.delete(id)), [layers, id]);
+  return null;
+}
+
+interface HostProps {
+  screens: ReactNode;
+  /** Never covered: what raises layers, and passing messages. */
+  children: ReactNode;
+}
+
+const Stacked = observer(function Stacked({ screens }: Pick<HostProps, 'screens'>): ReactNode {
+  const stack = useLayers();
+  const top = stack.top()?.[0];
+  return (
+    <>
+      <View style={styles.fill} {...coveredProps(top !== undefined)}>
+        {screens}
+      </View>
+      {[...stack.layers].map(([id, { level, children }]) => (
+        <View key={id} style={[StyleSheet.absoluteFill, { zIndex: LEVELS[level] }]} {...coveredProps(id !== top)}>
+          {children}
+        </View>
+      ))}
+    </>
+  );
+});
+
+export function LayerHost({ screens, children }: HostProps): ReactNode {
+  const [stack] = useState(() => new LayerStack());
+  return (
+    <StackContext value={stack}>
+      <Stacked screens={screens} />
+      {children}
+    </StackContext>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1, zIndex: 0 } });

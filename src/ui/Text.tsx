@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeProps } from 'react-native';
+import type { ColorKey } from '../domain/colors';
+import { themedStyles, useTheme, type TextSize, type Theme } from './theme';
+
+export type Tone = 'text' | 'muted' | 'accent' | 'danger' | 'onSolid' | ColorKey;
+
+export const toneColor = ({ colors }: Theme, tone: Tone): string =>
+  tone in colors.hues ? colors.hues[tone as ColorKey].solid : colors[tone as Exclude<Tone, ColorKey>];
+
+export interface TextProps extends NativeProps {
+  size?: TextSize;
+  tone?: Tone;
+  weight?: 'regular' | 'medium' | 'bold';
+  /** Ends with "…" after this many lines. */
+  lines?: number;
+  center?: boolean;
+  /** Takes the free space in a row. */
+  grow?: boolean;
+}
+
+export function Text({
+  size = 'body',
+  tone = 'text',
+  weight = 'regular',
+  lines,
+  center,
+  grow,
+  style,
+  ...rest
+}: TextProps): ReactNode {
+  const theme = useTheme();
+  const styles = useStyles();
+  return (
+    <NativeText
+      // The theme's sizes already follow the system's.
+      allowFontScaling={false}
+      numberOfLines={lines}
+      style={[
+        styles.base,
+        styles[size],
+        styles[weight],
+        { color: toneColor(theme, tone) },
+        center && styles.center,
+        grow && styles.grow,
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+/** A message about what was just typed or tapped. Screen readers say it as it appears. */
+export const Problem = ({ children }: { children: string | null | undefined }): ReactNode =>
+  children ? (
+    <Text role="alert" aria-live="assertive" size="label" tone="danger" weight="medium">
+      {children}
+    </Text>
+  ) : null;
+
+const useStyles = themedStyles(({ fonts }) => ({
+  ...fonts,
+  // Right-to-left text keeps its own order but lines up with its neighbours.
+  base: { fontVariant: ['tabular-nums' as const], includeFontPadding: false, textAlign: 'left' as const },
+  regular: { fontWeight: '400' as const },
+  medium: { fontWeight: '500' as const },
+  bold: { fontWeight: '700' as const },
+  center: { textAlign: 'center' as const },
+  grow: { flex: 1 },
+}));

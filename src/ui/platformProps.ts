@@ -1,0 +1,10 @@
+import type * as Types from './platformProps.types';
+
+export const pressProps: Types.PressProps = () => ({});
+
+// A view that stops being flattened loses its native children's state, so it is never flattened.
+export const coveredProps: Types.CoveredProps = (covered) => ({ 'aria-hidden': covered, collapsable: false });
+
+export const scrollProps: Types.ScrollProps = {};
+
+export const headingProps: Types.HeadingProps = () => ({ role: 'heading' });

@@ -1,0 +1,9 @@
+import type { PressableProps, ViewProps } from 'react-native';
+
+/** What a pressable needs to answer a keyboard. */
+export type PressProps = (role: PressableProps['role'], onPress: (() => void) | undefined) => PressableProps;
+/** Puts a covered layer out of reach of keyboards and screen readers. */
+export type CoveredProps = (covered: boolean) => ViewProps;
+/** Lets a keyboard scroll a region that holds no control. */
+export type ScrollProps = Pick<ViewProps, 'tabIndex'>;
+export type HeadingProps = (level: number) => Pick<ViewProps, 'role'>;
