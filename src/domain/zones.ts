@@ -1,4 +1,14 @@
-import { DAY_MINUTES, MINUTE_MS, dayFromParts, fromDay, timeOf, type CivilDate, type WallTime } from './dates';
+import {
+  DAY_MINUTES,
+  MINUTE_MS,
+  dayFromParts,
+  fromDay,
+  minutesOf,
+  timeOf,
+  toDay,
+  type CivilDate,
+  type WallTime,
+} from './dates';
 
 export interface WallClock {
   date: CivilDate;
@@ -35,3 +45,81 @@ export function wallClockAt(instant: number, zone: string): WallClock {
   // Some engines write the hour after midnight as 24.
   return { date: fromDay(dayFromParts(year, month, day)), time: timeOf((hour * 60 + minute) % DAY_MINUTES) };
 }
+
+/** Minutes since 1970 began: on a zone's wall clock, or for an instant on the clock of UTC. */
+export type Minutes = number;
+
+export const UTC = 'UTC';
+
+const known = new Map<string, boolean>([[UTC, true]]);
+
+/** Whether this device has the rules of an IANA zone. */
+export function isZone(zone: string): boolean {
+  if (!known.has(zone)) {
+    try {
+      readerFor(zone);
+      known.set(zone, true);
+    } catch {
+      known.set(zone, false);
+    }
+  }
+  return known.get(zone) === true;
+}
+
+/** A stretch short enough to hold one clock change at most. Asking `Intl` is slow, so each is asked about once. */
+interface Stretch {
+  readonly before: number;
+  readonly after: number;
+  readonly change: Minutes;
+}
+
+const STRETCH = 16 * DAY_MINUTES;
+const stretches = new Map<string, Map<number, Stretch>>();
+
+function askOffset(instant: Minutes, zone: string): number {
+  const { date, time } = wallClockAt(instant * MINUTE_MS, zone);
+  return toDay(date) * DAY_MINUTES + minutesOf(time) - instant;
+}
+
+function measure(index: number, zone: string, measured: Map<number, Stretch>): Stretch {
+  let early = index * STRETCH;
+  let change = early + STRETCH;
+  const before = measured.get(index - 1)?.after ?? askOffset(early, zone);
+  const after = measured.get(index + 1)?.before ?? askOffset(change, zone);
+  while (before !== after && change - early > 1) {
+    const middle = Math.floor((early + change) / 2);
+    if (askOffset(middle, zone) === before) early = middle;
+    else change = middle;
+  }
+  return { before, after, change };
+}
+
+/** How many minutes a zone's clocks are ahead of UTC at an instant. */
+export function offsetAt(instant: Minutes, zone: string): number {
+  if (zone === UTC) return 0;
+  let measured = stretches.get(zone);
+  if (!measured) stretches.set(zone, (measured = new Map<number, Stretch>()));
+  const index = Math.floor(instant / STRETCH);
+  let stretch = measured.get(index);
+  if (!stretch) measured.set(index, (stretch = measure(index, zone, measured)));
+  return instant < stretch.change ? stretch.before : stretch.after;
+}
+
+/** As RFC 5545 has it: a time that happens twice means the first, and a skipped one takes the earlier offset. */
+export function instantOf(wall: Minutes, zone: string): Minutes {
+  const before = offsetAt(wall - DAY_MINUTES, zone);
+  if (offsetAt(wall - before, zone) === before) return wall - before;
+  const after = offsetAt(wall + DAY_MINUTES, zone);
+  return wall - (offsetAt(wall - after, zone) === after ? after : before);
+}
+
+/** What the clocks of one zone show when those of another show `wall`. */
+export function inZone(wall: Minutes, from: string, to: string): Minutes {
+  if (from === to) return wall;
+  const instant = instantOf(wall, from);
+  return instant + offsetAt(instant, to);
+}
+
+export const dayOfMinutes = (minutes: Minutes): number => Math.floor(minutes / DAY_MINUTES);
+
+export const timeOfMinutes = (minutes: Minutes): WallTime => timeOf(minutes - dayOfMinutes(minutes) * DAY_MINUTES);
