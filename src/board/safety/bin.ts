@@ -1,6 +1,7 @@
 import type { Records, TableName } from '../../domain/records/tables';
 import { NOT_SAVED, type Board, type Outcome, type Plan } from '../board';
 import { Lock } from './lock';
+import type { Receipt, RecentlyDeleted } from './recentlyDeleted';
 
 export interface Deed {
   /** What Recently deleted calls it: "Dentist", "3 done items from Shopping". */
@@ -9,25 +10,46 @@ export interface Deed {
   readonly table: TableName;
   /** The message beside Undo. By default: Deleted “name”. */
   readonly message?: string;
+  /** Set by a restore. */
+  readonly wholeBoard?: boolean;
 }
 
-// PLACEHOLDER
+/** The way in to Undo and Recently deleted. Home's stores import it, so the work is in a module that loads later. */
 export class Bin {
   constructor(private readonly board: Board) {}
 
   /** Commits a deletion or reset: asks the child lock, keeps what went in Recently deleted, and offers Undo. */
   async discard<P = never>(deed: Deed, plan: Plan<P>): Promise<Outcome<P>> {
-    if (!(await this.board.get(Lock).allow())) return { ok: false, problem: NOT_SAVED };
-    return this.undoable(deed, plan);
+    const lock = this.board.get(Lock);
+    // With no lock there is no waiting, so that commands keep the order in which they were given.
+    if (lock.record && !(await lock.allow())) return { ok: false, problem: NOT_SAVED };
+    return this.commit(deed, plan, true);
   }
 
   /** The same without the child lock, for an import or "Tick everything sent". Listed only if it deleted something. */
-  undoable<P = never>(_deed: Deed, plan: Plan<P>): Promise<Outcome<P>> {
-    return this.board.commit(plan);
+  undoable<P = never>(deed: Deed, plan: Plan<P>): Promise<Outcome<P>> {
+    return this.commit(deed, plan, false);
   }
 
   /** Every record of a table that Undo or Recently deleted could still bring back. Rejects if unsure. */
-  async kept<T extends TableName>(_table: T): Promise<Records[T][]> {
-    return [];
+  async kept<T extends TableName>(table: T): Promise<Records[T][]> {
+    return (await this.list()).kept(table);
+  }
+
+  private async list(): Promise<RecentlyDeleted> {
+    return this.board.get((await import('./recentlyDeleted')).RecentlyDeleted);
+  }
+
+  private async commit<P>(deed: Deed, plan: Plan<P>, alwaysListed: boolean): Promise<Outcome<P>> {
+    let receipt = null as Receipt | null;
+    const outcome = await this.board.commit<P>(async (writes) => {
+      const problem = await plan(writes);
+      if (problem === undefined || problem === null)
+        receipt = await (await this.list()).file(deed, writes, alwaysListed);
+      return problem;
+    });
+    if (!outcome.ok || !receipt) return outcome;
+    receipt.announce();
+    return { ok: true, changes: receipt.changes };
   }
 }

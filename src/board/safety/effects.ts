@@ -1,3 +1,37 @@
+import { reaction } from 'mobx';
+import { MINUTE_MS } from '../../domain/dates';
+import { LOCK_ID } from '../../domain/records/safety';
+import { lockWords as say } from '../../i18n/en/lock';
 import type { Board } from '../board';
+import { Lock } from './lock';
+import { RecentlyDeleted } from './recentlyDeleted';
+import { SeenTime } from './seenTime';
 
-export function startSafetyEffects(_board: Board): void {} // PLACEHOLDER
+const AGEING_MS = 60 * MINUTE_MS;
+
+/** Lets time pass for Recently deleted and "Forgot PIN". It rides on the clock's minutes and has no timer of its own. */
+export function startSafetyEffects(board: Board): void {
+  const seen = board.get(SeenTime);
+  const lock = board.get(Lock);
+  let agedAt = seen.now();
+
+  async function countDown(): Promise<void> {
+    const opensAt = (): number => lock.record?.opensAt ?? Infinity;
+    if (opensAt() === Infinity) return;
+    const outcome = await board.data.commit((writes) => {
+      if (seen.stamp(writes) >= opensAt()) writes.remove('childLock', LOCK_ID);
+    });
+    if (outcome.ok && outcome.changes.some((change) => change.table === 'childLock')) board.notices.say(say.turnedOff);
+  }
+
+  async function age(): Promise<void> {
+    if (seen.now() - agedAt < AGEING_MS) return;
+    agedAt = seen.now();
+    await board.data.commit((writes) => board.get(RecentlyDeleted).age(writes));
+  }
+
+  // Nobody asked for these writes, so a failure shows no message. The next one makes up for it.
+  const tick = (): void =>
+    void Promise.all([countDown(), age()]).catch((error: unknown) => console.warn('Upkeep failed', error));
+  board.onClose(reaction(() => board.clock.minute, tick));
+}

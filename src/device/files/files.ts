@@ -29,8 +29,10 @@ const uncopied = (name: string, size: number): PickedFile => ({
 });
 
 /** A picked address may be a stream from a cloud drive, which cannot seek. */
-async function copied(name: string, uri: string): Promise<PickedFile> {
+async function copied(name: string, uri: string, statedSize: number | null): Promise<PickedFile> {
   const [copy] = await keepLocalCopy({ files: [{ uri, fileName: 'picked' }], destination: 'cachesDirectory' });
+  // Some drives state a size of 0 when they do not know it, so the copy is tried first.
+  if (copy.status === 'error' && statedSize === 0) return uncopied(name, 0);
   if (copy.status === 'error') throw new Error(copy.copyError);
   const path = decodeURIComponent(copy.localUri.replace('file://', ''));
   // The picker makes a folder for each copy.
@@ -55,7 +57,7 @@ export const files: Files = {
     if (!file) return 'cancelled';
     const name = file.name ?? '';
     const { size } = file;
-    return size !== null && (size === 0 || size > READABLE_BYTES) ? uncopied(name, size) : copied(name, file.uri);
+    return size !== null && size > READABLE_BYTES ? uncopied(name, size) : copied(name, file.uri, size);
   },
 
   async save(name, mimeType, produce) {

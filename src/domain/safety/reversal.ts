@@ -1,0 +1,41 @@
+import { sameRecord } from '../records/rows';
+import { TABLES, type AnyRecord, type Change } from '../records/tables';
+
+type Values = Readonly<Record<string, unknown>>;
+
+const same = (a: unknown, b: unknown): boolean => a === b || JSON.stringify(a) === JSON.stringify(b);
+
+/** A list that has been edited since, with only the earlier additions and removals taken back. */
+function listWithout(before: readonly unknown[], after: readonly unknown[], now: readonly unknown[]): unknown[] {
+  const has = (list: readonly unknown[]): ((item: unknown) => boolean) => {
+    const keys = new Set(list.map((item) => JSON.stringify(item)));
+    return (item) => keys.has(JSON.stringify(item));
+  };
+  const [wasBefore, wasAfter, isNow] = [has(before), has(after), has(now)];
+  return [
+    ...now.filter((item) => wasBefore(item) || !wasAfter(item)),
+    ...before.filter((item) => !wasAfter(item) && !isNow(item)),
+  ];
+}
+
+function fieldWithout(before: unknown, after: unknown, now: unknown): unknown {
+  if (same(now, after)) return before;
+  return Array.isArray(before) && Array.isArray(after) && Array.isArray(now) ? listWithout(before, after, now) : now;
+}
+
+/**
+ * What a record becomes when one change to it is taken back: null if it goes. Later edits always win, and
+ * "overtaken" says that they left nothing to take back.
+ */
+export function withoutChange({ table, before, after }: Change, now: AnyRecord | null): AnyRecord | null | 'overtaken' {
+  const matches = (record: AnyRecord | null): boolean =>
+    now && record ? sameRecord(table, now, record) : now === record;
+  if (matches(after) || matches(before)) return before;
+  if (!before || !after || !now) return 'overtaken';
+  const fields = Object.keys(TABLES[table].fields).map((name) => [
+    name,
+    fieldWithout((before as Values)[name], (after as Values)[name], (now as Values)[name]),
+  ]);
+  const merged = { ...now, ...Object.fromEntries(fields) } as AnyRecord;
+  return matches(merged) ? 'overtaken' : merged;
+}

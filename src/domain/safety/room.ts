@@ -1,0 +1,50 @@
+import type { AnyRecord, Change, Records, TableName } from '../records/tables';
+import { matchKey } from '../text';
+
+export type Crowd = 'shopping' | 'todo' | 'keys' | 'photos';
+export interface Full {
+  readonly code: 'full';
+  readonly crowd: Crowd;
+  readonly limit: number;
+}
+
+interface Rule<R> {
+  /** The limit that a record counts towards. */
+  crowd(record: R): readonly [Crowd, number];
+  /** What no two records may share. */
+  name?(record: R): string;
+}
+
+/** The rules that the board's commands keep, and that bringing something back could break. */
+const RULES: { readonly [T in TableName]?: Rule<Records[T]> } = {
+  listItems: { crowd: (item) => [item.list, 200] },
+  shortcutKeys: { crowd: () => ['keys', 48], name: (key) => matchKey(key.label) },
+  photos: { crowd: () => ['photos', 2000] },
+};
+
+export const hasRules = (table: TableName): boolean => table in RULES;
+
+/** Of the changes to one table, those that leave no name doubled; or the limit that they would pass. */
+export function fitting(table: TableName, current: readonly AnyRecord[], changes: readonly Change[]): Change[] | Full {
+  const rule = RULES[table] as Rule<AnyRecord>;
+  const changed = new Set(changes.map((change) => change.id));
+  const untouched = current.filter((record) => !changed.has(record.id));
+  const taken = new Set(untouched.map((record) => rule.name?.(record)));
+  const allowed = changes.filter(({ after }) => !(after && rule.name && taken.has(rule.name(after))));
+
+  const growth = new Map<Crowd, { limit: number; by: number }>();
+  const add = (record: AnyRecord | null, step: number): void => {
+    if (!record) return;
+    const [crowd, limit] = rule.crowd(record);
+    growth.set(crowd, { limit, by: (growth.get(crowd)?.by ?? 0) + step });
+  };
+  for (const { before, after } of allowed) {
+    add(before, -1);
+    add(after, 1);
+  }
+  for (const [crowd, { limit, by }] of growth) {
+    const present = current.filter((record) => rule.crowd(record)[0] === crowd).length;
+    if (by > 0 && present + by > limit) return { code: 'full', crowd, limit };
+  }
+  return allowed;
+}

@@ -1,0 +1,46 @@
+import type { Crowd, Full } from '../../domain/safety/room';
+import { count } from './common';
+
+const CROWDS: Record<Crowd, (limit: number) => string> = {
+  shopping: (limit) => `Shopping holds at most ${count(limit, 'item')}`,
+  todo: (limit) => `To-Do holds at most ${count(limit, 'item')}`,
+  keys: (limit) => `the keyboard holds at most ${count(limit, 'key')}`,
+  photos: (limit) => `the board holds at most ${count(limit, 'photo')}`,
+};
+
+/** A note can be long, and a message has two lines. */
+const quoted = (name: string): string =>
+  `“${name.length > 80 ? `${name.slice(0, 80).replace(/\s*\S*$/, '')}…` : name}”`;
+
+export const binWords = {
+  title: 'Recently deleted',
+  undo: 'Undo',
+  undone: 'Undone.',
+  deleted: (name: string): string => `Deleted ${quoted(name)}`,
+  broughtBack: (name: string): string => `Brought back ${quoted(name)}.`,
+  partly: (message: string): string => `${message} Anything changed or added again since then stays as it is now.`,
+  full: ({ crowd, limit }: Full): string =>
+    `There is no room: ${CROWDS[crowd](limit)}. Make room, then use Recently deleted in Settings.`,
+  notUndone: 'That was not undone. This device’s storage may be full: free some space, then try again.',
+  refused: {
+    gone: 'That has already been brought back, or deleted for good.',
+    overtaken: 'Nothing was brought back: it has since been changed, added again or deleted with something else.',
+    unreadable: 'That could not be read, so nothing was brought back.',
+  },
+  restoredBoard: 'The board as it was after the restore',
+
+  kept: (days: number): string => `Deleted things stay here for ${count(days, 'day')}`,
+  empty: 'Nothing has been deleted lately',
+  notLoaded: 'Recently deleted could not be read',
+  when: (day: string, time: string, daysLeft: number): string => `${day}, ${time} · ${count(daysLeft, 'day')} left`,
+  bringBack: 'Bring back',
+  bringBackThing: (name: string): string => `Bring back ${name}`,
+  goBackTitle: 'Go back to this board?',
+  goBackDetail: 'What has been added or edited since stays. What this replaces is kept here in its turn.',
+  forgetThing: (name: string): string => `Delete ${name} for good`,
+  forgetTitle: (name: string): string => `Delete ${quoted(name)} for good?`,
+  forgetAll: 'Delete all',
+  forgetAllTitle: (things: number): string => `Delete ${count(things, 'thing')} for good?`,
+  forgetDetail: 'This cannot be undone.',
+  forget: 'Delete for good',
+};
