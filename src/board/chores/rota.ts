@@ -1,0 +1,52 @@
+import { computed, computedStruct, makeObservable } from 'mobx';
+import { holidaysOf } from '../../domain/calendar/occurrences';
+import { dutiesOn, inDayOrder, type Duty } from '../../domain/chores/duties';
+import type { Household } from '../../domain/chores/turns';
+import { toDay, type CivilDate } from '../../domain/dates';
+import type { Chore, Tick } from '../../domain/records/chores';
+import type { Person } from '../../domain/records/people';
+import type { Board } from '../board';
+import { People } from '../people/people';
+
+export interface Progress {
+  readonly person: Person;
+  readonly done: number;
+  readonly total: number;
+}
+
+/** Who does what on a day. It only reads, and is all that Home needs of the chores. */
+export class Rota {
+  constructor(private readonly board: Board) {
+    makeObservable(this, { inUse: computed, all: computed, household: computed, progressToday: computedStruct });
+  }
+
+  get inUse(): boolean {
+    return !this.board.preferences.settings.hideChores && this.board.records.chores.all.length > 0;
+  }
+
+  get all(): Chore[] {
+    return inDayOrder(this.board.records.chores.all);
+  }
+
+  get household(): Household {
+    const present = new Set(this.board.records.people.all.map(({ id }) => id));
+    return { isHoliday: holidaysOf(this.board.records.events.all), isPresent: (id) => present.has(id) };
+  }
+
+  /** Those who have something to do today. */
+  get progressToday(): Progress[] {
+    const duties = this.dutiesOn(this.board.clock.today);
+    return this.board.get(People).all.flatMap((person) => {
+      const own = duties.filter(({ personId }) => personId === person.id);
+      return own.length > 0 ? { person, done: own.filter(({ done }) => done).length, total: own.length } : [];
+    });
+  }
+
+  ticksOn(date: CivilDate): readonly Tick[] {
+    return this.board.records.choreDays.get(date)?.ticks ?? [];
+  }
+
+  dutiesOn(date: CivilDate): Duty[] {
+    return dutiesOn(toDay(date), this.all, this.ticksOn(date), this.household);
+  }
+}

@@ -1,0 +1,12 @@
+/** What Home and the slide show say about chores and dinners. Their screens' words load later. */
+export const kitchenTileWords = {
+  tonight: 'Tonight',
+  dinnerTonight: (name: string): string => `Tonight: ${name}`,
+  planDinner: 'Plan dinner',
+  dinnerLabel: (name: string | undefined): string => `Dinners. Tonight: ${name ?? 'Plan dinner'}`,
+  chores: 'Chores',
+  noChores: 'None today',
+  allDone: 'All done',
+  choresLabel: (people: readonly { name: string; done: number; total: number }[]): string =>
+    `Chores. ${people.map(({ name, done, total }) => `${name}: ${done} of ${total} done`).join(', ') || 'None today'}`,
+};
