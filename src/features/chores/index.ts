@@ -1,15 +1,11 @@
-// PLACEHOLDER: keep these exports; their owner replaces the bodies.
-import type { ReactNode } from 'react';
 import { loadable } from '../../ui/loadable';
 import type { Screens } from '../../ui/navigation';
-import type { TileSize } from '../../ui/Tile';
 
-const Nothing = (): ReactNode => null;
+export { ChoresTile, useHasChoresTile } from './ChoresTile';
+
 export const screens: Screens<'Chores' | 'ChoreSetup' | 'ChoreEditor'> = {
-  Chores: loadable(async () => Nothing),
-  ChoreSetup: loadable(async () => Nothing),
-  ChoreEditor: loadable(async () => Nothing),
+  Chores: loadable(async () => (await import('./ChoresScreen')).ChoresScreen),
+  ChoreSetup: loadable(async () => (await import('./ChoreSetup')).ChoreSetup),
+  ChoreEditor: loadable(async () => (await import('./ChoreEditor')).ChoreEditor),
 };
-export const ChoresTile = (_props: TileSize): ReactNode => null;
-export const ChoresSettings = loadable<object>(async () => Nothing);
-export const useHasChoresTile = (): boolean => false;
+export const ChoresSettings = loadable<object>(async () => (await import('./ChoresSettings')).ChoresSettings);

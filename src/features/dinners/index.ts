@@ -1,16 +1,13 @@
-// PLACEHOLDER: keep these exports; their owner replaces the bodies.
-import type { ReactNode } from 'react';
 import { loadable } from '../../ui/loadable';
 import type { Screens } from '../../ui/navigation';
-import type { TileSize } from '../../ui/Tile';
 
-const Nothing = (): ReactNode => null;
+export { DinnerTile, useHasDinnerTile } from './DinnerTile';
+
+// PLACEHOLDER: the screens.
 export const screens: Screens<'Dinners' | 'Dishes' | 'DishEditor'> = {
-  Dinners: loadable(async () => Nothing),
-  Dishes: loadable(async () => Nothing),
-  DishEditor: loadable(async () => Nothing),
+  Dinners: loadable(async () => () => null),
+  Dishes: loadable(async () => () => null),
+  DishEditor: loadable(async () => () => null),
 };
-export const DinnerTile = (_props: TileSize): ReactNode => null;
-export const DinnersSettings = loadable<object>(async () => Nothing);
-export const useHasDinnerTile = (): boolean => false;
-export const DinnerGlance = loadable<{ large: boolean }>(async () => Nothing);
+export const DinnersSettings = loadable<object>(async () => (await import('./DinnersSettings')).DinnersSettings);
+export const DinnerGlance = loadable<{ large: boolean }>(async () => (await import('./DinnerGlance')).DinnerGlance);

@@ -68,7 +68,7 @@ export const choreWords = {
   rewardsHint: 'Stars start again each week.',
   reward: 'Reward',
   aReward: 'a reward',
-  rewardFor: (name: string): string => `${name}’s reward`,
+  rewardFor: (name: string): string => `Reward for ${name}`,
   setReward: 'Set a reward',
   rewardSummary: (title: string, goal: number): string => `${title} · ${stars(goal)}`,
   goal: 'Stars needed',

@@ -1,0 +1,96 @@
+import PartyPopper from 'lucide-react-native/icons/party-popper';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Reward } from '../../domain/records/chores';
+import type { Person } from '../../domain/records/people';
+import { choreWords as say } from '../../i18n/en/chores';
+import { Button } from '../../ui/Button';
+import { useLayerFocus } from '../../ui/focus';
+import { IconDisc } from '../../ui/IconDisc';
+import { Layer } from '../../ui/Layers';
+import { Text } from '../../ui/Text';
+import { themedStyles, useTheme } from '../../ui/theme';
+import { REWARD_PICTURES } from './pictures';
+import { StarBurst } from './StarBurst';
+
+const VOLLEYS = 3;
+const VOLLEY_EVERY_MS = 900;
+
+interface RewardPartyProps {
+  person: Person;
+  reward: Reward;
+  stars: number;
+  calm: boolean;
+  onClose: () => void;
+}
+
+/** Fills the screen with the child's colour and a picture of what they have earned. */
+export const RewardParty = (props: RewardPartyProps): ReactNode => (
+  <Layer level="dialog" onBack={props.onClose}>
+    <Party {...props} />
+  </Layer>
+);
+
+function Party({ person, reward, stars, calm, onClose }: RewardPartyProps): ReactNode {
+  const { colors, dp, width, height } = useTheme();
+  const styles = useStyles();
+  const panel = useRef<View>(null);
+  useLayerFocus(panel);
+  const [volleys, setVolleys] = useState(1);
+  useEffect(() => {
+    if (volleys === VOLLEYS) return undefined;
+    const timeout = setTimeout(() => setVolleys(volleys + 1), VOLLEY_EVERY_MS);
+    return () => clearTimeout(timeout);
+  }, [volleys]);
+  const { icon, color } = REWARD_PICTURES.of(reward.icon);
+  const reach = Math.max(width, height) / 2;
+
+  return (
+    <View
+      ref={panel}
+      role="dialog"
+      aria-modal
+      aria-label={say.wellDone(person.name)}
+      tabIndex={-1}
+      style={[styles.party, { backgroundColor: colors.hues[person.color].tint }]}
+    >
+      {!calm &&
+        Array.from({ length: volleys }, (_, volley) => (
+          <StarBurst
+            key={volley}
+            count={22 + volley * 3}
+            reach={reach * (1.2 - volley * 0.15)}
+            size={dp(84)}
+            ms={2600}
+          />
+        ))}
+      <Text size="hero" weight="bold" tone={person.color} center lines={2}>
+        {say.wellDone(person.name)}
+      </Text>
+      <View style={styles.halo}>
+        <IconDisc solid icon={icon} color={color} size={Math.min(width * 0.5, height * 0.32)} />
+      </View>
+      <Text size="title" weight="bold" center lines={2}>
+        {reward.title}
+      </Text>
+      <Text size="label" tone="muted" center>
+        {say.starsThisWeek(stars)}
+      </Text>
+      <Button kind="primary" icon={PartyPopper} label={say.hooray} onPress={onClose} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, gap, height, pad }) => ({
+  party: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap,
+    padding: pad,
+    overflow: 'hidden',
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  halo: { padding: gap, borderRadius: height, backgroundColor: colors.surface },
+}));
