@@ -42,7 +42,14 @@ const calendars = {
   fields: { name: text, color, personId: nullable(reference), importedAt: number },
 } satisfies Table;
 
-export const calendarTables = { events, calendars };
+/** What a calendar's file said when it was last imported, in pages. It tells the family's changes from the file's. */
+const importLedgers = {
+  cold: true,
+  fields: { calendarId: reference, sourceName: text, entries: text },
+} satisfies Table;
+
+export const calendarTables = { events, calendars, importLedgers };
 
 export type EventRecord = RecordOf<typeof events>;
 export type CalendarRecord = RecordOf<typeof calendars>;
+export type LedgerPage = RecordOf<typeof importLedgers>;

@@ -1,0 +1,166 @@
+import type { CivilDate } from '../dates';
+import { newId } from '../ids';
+import type { CalendarRecord, EventRecord } from '../records/calendar';
+import { OWN_UID, blankEvent, type IncomingCalendar, type IncomingEvent, type Source } from './incoming';
+import { likeness, type Entry } from './ledger';
+
+/** What importing one calendar would do. */
+export interface Merge {
+  readonly added: EventRecord[];
+  readonly changed: EventRecord[];
+  readonly removed: EventRecord[];
+  /** Changed in the file and on the board in the same respect. The board's version stays. */
+  readonly kept: EventRecord[];
+  /** Deleted or moved on the board, and so not brought back. */
+  readonly deleted: Source[];
+  unchanged: number;
+  old: number;
+  readonly entries: Entry[];
+}
+
+export interface MergeInput {
+  readonly incoming: IncomingCalendar;
+  readonly calendar: CalendarRecord;
+  readonly entries: readonly Entry[];
+  readonly events: readonly EventRecord[];
+  readonly includeOld: boolean;
+  readonly now: number;
+}
+
+/** Fields that make sense only together, so each group comes whole from the file or whole from the board. */
+const GROUPS = [
+  ['title'],
+  ['place'],
+  ['note'],
+  ['allDay', 'date', 'startTime', 'endTime', 'endDate', 'zone'],
+  ['rrule'],
+] as const;
+
+function mergeDates(
+  was: readonly CivilDate[],
+  board: readonly CivilDate[],
+  file: readonly CivilDate[],
+): readonly CivilDate[] {
+  if (was.join() === file.join()) return board;
+  const [before, here] = [new Set(was), new Set(board)];
+  const fromFile = file.filter((date) => here.has(date) || !before.has(date));
+  const merged = [...new Set([...fromFile, ...board.filter((date) => !before.has(date))])].sort();
+  return merged.join() === board.join() ? board : merged;
+}
+
+/** Takes what the file has changed since `was`, except where the board has changed it too. */
+function mergeEvent(was: Source, board: EventRecord, file: Source): { event: EventRecord; clashed: boolean } {
+  let event = board;
+  let clashed = false;
+  for (const group of GROUPS) {
+    const same = (a: Source, b: Source): boolean => group.every((name) => a[name] === b[name]);
+    if (same(was, file) || same(board, file)) continue;
+    if (same(was, board)) event = { ...event, ...Object.fromEntries(group.map((name) => [name, file[name]])) };
+    else clashed = true;
+  }
+  for (const name of ['skippedDates', 'extraDates'] as const) {
+    const dates = mergeDates(was[name], board[name], file[name]);
+    if (dates !== board[name]) event = { ...event, [name]: dates };
+  }
+  return { event, clashed };
+}
+
+/** Finds each incoming event's entry: by key, or failing that by looks among the entries that are left. */
+function pairUp(incoming: readonly IncomingEvent[], entries: readonly Entry[]): Map<IncomingEvent, Entry> {
+  const left = new Map(entries.map((entry) => [entry.key, entry]));
+  const pairs = new Map<IncomingEvent, Entry>();
+  for (const event of incoming) {
+    const entry = left.get(event.key);
+    if (entry) pairs.set(event, entry);
+    left.delete(event.key);
+  }
+  const alike = new Map<string, Entry[]>();
+  for (const entry of left.values()) {
+    const looks = likeness(entry.source);
+    alike.set(looks, alike.get(looks) ?? []);
+    alike.get(looks)?.push(entry);
+  }
+  for (const event of alike.size > 0 ? incoming : []) {
+    const entry = pairs.has(event) ? undefined : alike.get(likeness(event.source))?.pop();
+    if (entry) pairs.set(event, entry);
+  }
+  return pairs;
+}
+
+/** A series' place on the board, for the occurrences that follow it in the file. `event` is absent once deleted. */
+interface Parent {
+  readonly event?: EventRecord;
+  readonly skippedHere: readonly CivilDate[];
+}
+
+export function mergeCalendar({ incoming, calendar, entries, events, includeOld, now }: MergeInput): Merge {
+  const merge: Merge = {
+    added: [],
+    changed: [],
+    removed: [],
+    kept: [],
+    deleted: [],
+    unchanged: 0,
+    old: 0,
+    entries: [],
+  };
+  const onBoard = new Map(events.map((event) => [event.id, event]));
+  const pairs = pairUp(incoming.events, entries);
+  const parents = new Map<string, Parent>();
+
+  function update({ key, source }: IncomingEvent, entry: Entry): void {
+    const current = onBoard.get(entry.id);
+    if (!current) {
+      merge.deleted.push(source);
+      merge.entries.push({ key, id: entry.id, source });
+      parents.set(key, { skippedHere: [] });
+      return;
+    }
+    const { event, clashed } = mergeEvent(entry.source, current, source);
+    if (clashed) merge.kept.push(event);
+    if (event !== current) merge.changed.push({ ...event, updatedAt: now });
+    else if (!clashed) merge.unchanged++;
+    // A date that the family skipped stays theirs, even if the file skips it for a while too.
+    const skippedHere = current.skippedDates.filter((date) => !entry.source.skippedDates.includes(date));
+    const skippedDates = source.skippedDates.filter((date) => !skippedHere.includes(date));
+    merge.entries.push({ key, id: entry.id, source: { ...source, skippedDates } });
+    parents.set(key, { event, skippedHere });
+  }
+
+  function add({ key, source, extras, series }: IncomingEvent): void {
+    const parent = series && parents.get(series.key);
+    if (parent && (!parent.event || parent.skippedHere.includes(series.date))) return void merge.deleted.push(source);
+    const from = parent?.event;
+    const event: EventRecord = {
+      ...blankEvent(newId(), source, now),
+      calendarId: calendar.id,
+      color: calendar.color,
+      people: calendar.personId ? [calendar.personId] : [],
+      ...(from && { seriesId: from.id, color: from.color, people: from.people, reminder: from.reminder }),
+      ...extras,
+    };
+    merge.added.push(event);
+    merge.entries.push({ key, id: event.id, source });
+    parents.set(key, { event, skippedHere: [] });
+  }
+
+  for (const event of incoming.events) {
+    const entry = pairs.get(event);
+    if (entry) update(event, entry);
+    else if (event.uid.endsWith(OWN_UID) && onBoard.has(event.uid.slice(0, -OWN_UID.length))) merge.unchanged++;
+    else if (event.old && !includeOld) merge.old++;
+    else add(event);
+  }
+
+  const paired = new Set(pairs.values());
+  const gone = new Set<string>();
+  for (const entry of entries) {
+    if (paired.has(entry)) continue;
+    if (incoming.unreadable.has(entry.key.split('\n')[0] ?? '')) merge.entries.push(entry);
+    else gone.add(entry.id);
+  }
+  const listed = new Set(merge.entries.map(({ id }) => id));
+  for (const event of gone.size > 0 ? events : [])
+    if (gone.has(event.id) || (gone.has(event.seriesId ?? '') && !listed.has(event.id))) merge.removed.push(event);
+  return merge;
+}
