@@ -50,7 +50,9 @@ function* unfolded(bytes: string): Generator<[text: string, end: number]> {
     const boundary = (folded || softBreak) && /^\s*(BEGIN|END):V(CALENDAR|EVENT|CARD)\s*$/i.test(part);
     if (boundary || !(folded || softBreak)) {
       yield [line, match.index];
-      [line, part, quoted] = ['', boundary ? part.trim() : part, undefined];
+      line = '';
+      quoted = undefined;
+      if (boundary) part = part.trim();
     } else if (!softBreak) part = part.slice(1);
     softBreak = part.endsWith('=') && (quoted ??= isQuotedPrintable(line + part));
     line += softBreak ? part.slice(0, -1) : part;
@@ -122,7 +124,9 @@ export function decoded({ params, value }: Line): string {
 }
 
 export const unescaped = (text: string): string =>
-  text.replace(/\\([\\;,:"nN])/g, (_, mark: string) => (mark === 'n' || mark === 'N' ? '\n' : mark));
+  !text.includes('\\')
+    ? text
+    : text.replace(/\\([\\;,:"nN])/g, (_, mark: string) => (mark === 'n' || mark === 'N' ? '\n' : mark));
 
 export function textOf(component: Component, name: string): string {
   const line = lineOf(component, name);

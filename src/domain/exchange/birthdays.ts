@@ -3,7 +3,7 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import { dateOf } from '../dates';
 import type { EventRecord } from '../records/calendar';
 import { firstCharacters, matchKey } from '../text';
-import { IMPORT_LIMITS, blankEvent, type Birthday } from './incoming';
+import { IMPORT_LIMITS, SOURCE_DEFAULTS, blankEvent, type Birthday } from './incoming';
 
 /** A leap year, so that 29 February has a first date. */
 const YEAR_WHEN_UNKNOWN = 2000;
@@ -14,7 +14,7 @@ const looksOf = ({ title, date }: EventRecord): string => `${date.slice(5)} ${ma
 export function birthdayEvent({ name, month, day, year }: Birthday, now: number): EventRecord {
   const title = firstCharacters(name, IMPORT_LIMITS.title);
   const event: EventRecord = {
-    ...blankEvent('', { title, date: dateOf(year ?? YEAR_WHEN_UNKNOWN, month, day) }, now),
+    ...blankEvent('', { ...SOURCE_DEFAULTS, title, date: dateOf(year ?? YEAR_WHEN_UNKNOWN, month, day) }, now),
     kind: 'birthday',
     allDay: true,
     birthYear: year,

@@ -120,13 +120,25 @@ export type Incoming =
 /** A long job that says how far it is, from 0 to 1, whenever it could pause. */
 export type Steps<T> = Generator<number, T, void>;
 
-export const blankEvent = (id: string, source: Pick<Source, 'title' | 'date'>, now: number): EventRecord => ({
+/** An event with nothing set on the board. Spelled out, since spreading is slow and an import makes thousands. */
+export const blankEvent = (id: string, source: Source, now: number): EventRecord => ({
   id,
-  ...SOURCE_DEFAULTS,
+  title: source.title,
+  date: source.date,
+  allDay: source.allDay,
+  startTime: source.startTime,
+  endTime: source.endTime,
+  endDate: source.endDate,
   kind: 'event',
+  rrule: source.rrule,
   birthYear: null,
   color: 'blue',
+  zone: source.zone,
+  skippedDates: source.skippedDates,
+  extraDates: source.extraDates,
   seriesId: null,
+  place: source.place,
+  note: source.note,
   people: [],
   reminder: null,
   pinned: false,
@@ -135,7 +147,6 @@ export const blankEvent = (id: string, source: Pick<Source, 'title' | 'date'>, n
   calendarId: null,
   createdAt: now,
   updatedAt: now,
-  ...source,
 });
 
 export type Look = Pick<CalendarRecord, 'color' | 'personId'>;

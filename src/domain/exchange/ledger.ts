@@ -18,14 +18,20 @@ export interface Ledger {
 const PAGE_CHARACTERS = 40_000;
 const OPTIONAL = Object.keys(SOURCE_DEFAULTS) as (keyof typeof SOURCE_DEFAULTS)[];
 
-const withoutDefaults = (name: string, value: unknown): unknown =>
-  name in SOURCE_DEFAULTS && (!value || (Array.isArray(value) && value.length === 0)) ? undefined : value;
+function textOf({ key, id, source }: Entry): string {
+  const said: Record<string, unknown> = { title: source.title, date: source.date };
+  for (const name of OPTIONAL) {
+    const value = source[name];
+    if (Array.isArray(value) ? value.length > 0 : value) said[name] = value;
+  }
+  return JSON.stringify({ key, id, source: said });
+}
 
 export function pagesOf(calendarId: string, { sourceName, entries }: Ledger): LedgerPage[] {
   const pages: string[][] = [];
   let room = 0;
   for (const entry of entries) {
-    const text = JSON.stringify(entry, withoutDefaults);
+    const text = textOf(entry);
     if (text.length > room) {
       pages.push([]);
       room = PAGE_CHARACTERS;

@@ -131,14 +131,13 @@ export function mergeCalendar({ incoming, calendar, entries, events, includeOld,
     const parent = series && parents.get(series.key);
     if (parent && (!parent.event || parent.skippedHere.includes(series.date))) return void merge.deleted.push(source);
     const from = parent?.event;
-    const event: EventRecord = {
-      ...blankEvent(newId(), source, now),
-      calendarId: calendar.id,
-      color: calendar.color,
-      people: calendar.personId ? [calendar.personId] : [],
-      ...(from && { seriesId: from.id, color: from.color, people: from.people, reminder: from.reminder }),
-      ...extras,
-    };
+    const people = calendar.personId ? [calendar.personId] : [];
+    const event: EventRecord = Object.assign(
+      blankEvent(newId(), source, now),
+      { calendarId: calendar.id, color: calendar.color, people },
+      from && { seriesId: from.id, color: from.color, people: from.people, reminder: from.reminder },
+      extras,
+    );
     merge.added.push(event);
     merge.entries.push({ key, id: event.id, source });
     parents.set(key, { event, skippedHere: [] });

@@ -92,8 +92,10 @@ export function BirthdaysPreview({
                   {say.found(offered.length, contacts.cards)}
                 </Text>
               </Column>
-              <Button label={say.tickAll} onPress={() => setTicked(everyone)} />
-              <Button label={say.tickNone} onPress={() => setTicked(new Set())} />
+              <Row gap="half">
+                <Button label={say.tickAll} onPress={() => setTicked(everyone)} />
+                <Button label={say.tickNone} onPress={() => setTicked(new Set())} />
+              </Row>
             </Row>
             <Grid columns={phone ? 1 : portrait ? 2 : 3}>
               {offered.slice(0, shown).map((offer) => (

@@ -8,7 +8,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useBoard, useStore } from '../../board/context';
 import type { CalendarChoice, CalendarImport } from '../../board/exchange/calendarImport';
 import { Calendars, checkName } from '../../board/exchange/calendars';
-import { nextOccurrence } from '../../domain/calendar/occurrences';
+import { nextOccurrence, occurrencesBetween } from '../../domain/calendar/occurrences';
 import { addDays } from '../../domain/dates';
 import { blankEvent, type Source } from '../../domain/exchange/incoming';
 import { exchangeWords as say } from '../../i18n/en/exchange';
@@ -23,6 +23,8 @@ import { CalendarFields } from './CalendarFields';
 import { Listing, Remarks } from './Listing';
 import { PreviewScreen } from './PreviewScreen';
 
+const SOON_DAYS = 31;
+
 interface PartProps {
   job: CalendarImport;
   choice: CalendarChoice;
@@ -35,12 +37,9 @@ function Changes({ job, choice: { incoming, targetId, includeOld }, onChange }: 
   const merge = useMemo(() => job.preview({ incoming, targetId, includeOld }), [job, incoming, targetId, includeOld]);
   // What is about to happen is what the family will recognise, so it comes first.
   const added = useMemo(() => {
-    const rank = ({ date, rrule }: Source): string => (date >= today ? `0${date}` : rrule ? '1' : '2');
-    return merge.added
-      .map((event) => ({ event, key: rank(event) }))
-      .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
-      .map(({ event }) => event);
-  }, [merge, today]);
+    const soon = occurrencesBetween(merge.added, today, addDays(today, SOON_DAYS), { zone });
+    return [...new Set([...soon.map(({ event }) => event), ...merge.added])];
+  }, [merge, today, zone]);
 
   function describe(source: Source): [string, string] {
     const event = blankEvent('', source, 0);

@@ -1,4 +1,4 @@
-import { addMonths, fromDay, partsOf, toDay, type CivilDate } from '../../domain/dates';
+import { addMonths, fromDay, partsOf, toDay, type CivilDate, type DayNumber } from '../../domain/dates';
 import { RefusedFile } from '../../domain/exchange/incoming';
 import type { IncomingEvent, Remark, Steps } from '../../domain/exchange/incoming';
 import { oneLine } from '../../domain/text';
@@ -26,6 +26,12 @@ export interface Collected {
   readonly unreadable: Set<string>;
 }
 
+interface FamilyOptions {
+  readonly today: DayNumber;
+  readonly yearAgo: DayNumber;
+  readonly untitled: string;
+}
+
 interface Item {
   readonly event: Component;
   readonly zones: FileZones;
@@ -34,6 +40,7 @@ interface Item {
 
 const WANTED =
   /^(UID|SUMMARY|DESCRIPTION|LOCATION|DT(START|END)|DURATION|(R|EX)(RULE|DATE)|RECURRENCE-ID|SEQUENCE|LAST-MODIFIED|STATUS|METHOD|VERSION|NAME|TZ(ID|OFFSET.*)|X-(WR-.*|LIC-LOCATION|FRIDGE|MICROSOFT-.*ALLDAYEVENT))$/;
+const REPEAT_LINES = ['RRULE', 'RDATE', 'EXRULE', 'EXDATE'];
 const LONGEST_UID = 300;
 
 const titleOf = (event: Component): string => oneLine(textOf(event, 'SUMMARY').slice(0, 400));
@@ -59,10 +66,18 @@ function idOf({ event, zones }: Item): string {
   return id ? `${zones.wallIn(id, UTC)}` : '';
 }
 
+/**
+ * Groups the versions of each event under one UID. Some feeds give every event the same UID, so it takes a different
+ * SEQUENCE (and, among several, the same title) or a plain copy to make a version.
+ */
+const versionsIn = (items: readonly Item[]): Item[][] =>
+  [...grouped(items, ({ event }) => (items.length > 2 ? titleOf(event) : '')).values()].flatMap((same) =>
+    new Set(same.map(sequenceOf)).size > 1 ? [same] : [...grouped(same, looksOf).values()],
+  );
+
 /** Reads the VEVENTs that share a UID. It throws if any of them cannot be read, so a series is never half right. */
-function readFamily(uid: string, items: readonly Item[], options: ReadOptions, remarks: Remark[]): IncomingEvent[] {
-  const today = toDay(options.today);
-  const yearAgo = toDay(addMonths(options.today, -12));
+function readFamily(uid: string, items: readonly Item[], options: FamilyOptions, remarks: Remark[]): IncomingEvent[] {
+  const { today, yearAgo } = options;
   const say = ({ event }: Item, reason: Remark['reason']): void => void remarks.push({ title: titleOf(event), reason });
   const readingOf = (item: Item): Reading => {
     const said = new Set<string>();
@@ -78,11 +93,7 @@ function readFamily(uid: string, items: readonly Item[], options: ReadOptions, r
   const whole = byId.get('') ?? [];
   byId.delete('');
   const changes = [...byId.values()].flatMap(newest);
-  // Some feeds give every event the same UID. Only a higher SEQUENCE under one title, or a plain copy, is a newer version.
-  const versions = [...grouped(whole, ({ event }) => (whole.length > 2 ? titleOf(event) : '')).values()].flatMap(
-    (same) => (new Set(same.map(sequenceOf)).size > 1 ? [same] : [...grouped(same, looksOf).values()]),
-  );
-  const masters = versions.flatMap(newest);
+  const masters = whole.length > 1 ? versionsIn(whole).flatMap(newest) : whole;
 
   const found: IncomingEvent[] = [];
   function add(pieces: readonly Piece[], key: string, reading: Reading): void {
@@ -105,7 +116,9 @@ function readFamily(uid: string, items: readonly Item[], options: ReadOptions, r
     const before = found.length;
     if (!master.cancelled) {
       const reading = readingOf(master);
-      const pieces = new Series(master.event, reading).with(master === owner ? changes.map(({ event }) => event) : []);
+      const own = master === owner ? changes.map(({ event }) => event) : [];
+      const plain = own.length === 0 && !REPEAT_LINES.some((name) => master.event.lines.has(name));
+      const pieces = plain ? [single([master.event], '', reading)] : new Series(master.event, reading).with(own);
       add(pieces, masters.length > 1 ? `${uid}\n${looksOf(master)}` : uid, reading);
     }
     if (found.length === before) say(master, master.cancelled ? 'cancelled' : 'neverOccurs');
@@ -133,11 +146,16 @@ function* collect(name: string, calendars: readonly Component[], options: ReadOp
     }
   }
   const families = grouped(items, (item) => oneLine(textOf(item.event, 'UID').slice(-LONGEST_UID)) || looksOf(item));
+  const shared = {
+    today: toDay(options.today),
+    yearAgo: toDay(addMonths(options.today, -12)),
+    untitled: options.untitled,
+  };
   let done = 0;
   for (const [uid, family] of families) {
     const remarks: Remark[] = [];
     try {
-      readFamily(uid, family, options, remarks).forEach((event) => collected.events.push(event));
+      readFamily(uid, family, shared, remarks).forEach((event) => collected.events.push(event));
       remarks.forEach((remark) => collected.remarks.push(remark));
     } catch (error) {
       if (!(error instanceof Unreadable)) throw error;

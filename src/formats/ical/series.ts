@@ -22,7 +22,10 @@ export interface Piece extends Timing {
 export const isCancelled = (event: Component): boolean => /^cancell?ed$/i.test(textOf(event, 'STATUS'));
 
 const pieceOf = (timing: Timing, tag: string, texts: readonly Component[], rule: Rule | null = null): Piece => ({
-  ...timing,
+  allDay: timing.allDay,
+  zone: timing.zone,
+  start: timing.start,
+  length: timing.length,
   tag,
   texts,
   rule,

@@ -49,8 +49,11 @@ export function sourceOf(piece: Piece, untitled: string, reading: Reading): Sour
   if (piece.skipped.size + piece.extra.size > IMPORT_LIMITS.dates) throw new Unreadable('tooManyDates');
   const first = dayOfMinutes(start);
   const last = dayOfMinutes(start + (length ?? 0) - (allDay ? 1 : 0));
+  const { title, place, note } = wordsOf(piece, untitled, reading);
   return {
-    ...wordsOf(piece, untitled, reading),
+    title,
+    place,
+    note,
     date: checkedDate(first),
     allDay,
     startTime: allDay ? null : timeOfMinutes(start),
