@@ -1,7 +1,7 @@
 import { createAtom, makeObservable, observableRef, runInAction } from 'mobx';
 import type { System } from '../device/system/types';
 import { MINUTE_MS, type CivilDate, type WallTime } from '../domain/dates';
-import { wallClockAt } from '../domain/zones';
+import { UTC, isZone, wallClockAt } from '../domain/zones';
 
 /** The board's one clock. Each reading is observed separately, so a view redraws only as often as it must. */
 export class Clock {
@@ -16,6 +16,7 @@ export class Clock {
     () => this.watchSeconds(false),
   );
   private secondsWatched = false;
+  private lastReading = '';
   private stopped = false;
   private timeout: ReturnType<typeof setTimeout> | undefined;
   private readonly stopListening: () => void;
@@ -49,16 +50,27 @@ export class Clock {
   }
 
   private tick(): void {
-    const zone = this.system.zone();
-    const { date, time } = wallClockAt(this.system.now(), zone);
     runInAction(() => {
-      this.zone = zone;
-      this.today = date;
-      this.minute = time;
+      this.readWallClock();
       this.foreground = this.system.isForeground();
       this.seconds.reportChanged();
     });
     this.schedule();
+  }
+
+  /** Every reading starts from the device's clock and zone, so neither can jump unnoticed. */
+  private readWallClock(): void {
+    const now = this.system.now();
+    const named = this.system.zone();
+    // `Intl` is slow, and seconds may be ticking.
+    const reading = `${Math.floor(now / MINUTE_MS)} ${named}`;
+    if (reading === this.lastReading) return;
+    this.lastReading = reading;
+    // A device can name a zone that its own `Intl` refuses. That must not stop the clock.
+    this.zone = isZone(named) ? named : this.zone || UTC;
+    const { date, time } = wallClockAt(now, this.zone);
+    this.today = date;
+    this.minute = time;
   }
 
   private watchSeconds(watched: boolean): void {
