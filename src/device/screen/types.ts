@@ -6,6 +6,6 @@ export interface Screen {
   keepAwake(on: boolean): Promise<'done' | 'needsHttps' | 'unsupported' | 'refused'>;
   /** Hides the system's bars. A browser does so only straight after a tap. */
   fillScreen(): Promise<'done' | 'refused'>;
-  /** `automatic` on a tablet; `onTap` in a browser's tab; `unavailable` if the browser cannot, or need not. */
+  /** `automatic` on a tablet; `onTap` in a browser's tab; `unavailable` if the browser cannot. */
   fullScreen(): 'automatic' | 'onTap' | 'unavailable';
 }

@@ -11,4 +11,6 @@ export interface Sound {
   silence(): Promise<void>;
   /** Whether an alarm would be heard now. A browser cannot tell that the volume is down. */
   readiness(): Promise<'ready' | 'blocked' | 'muted'>;
+  /** After `blocked`: resolves at the next tap. */
+  unblocked(): Promise<void>;
 }
