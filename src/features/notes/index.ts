@@ -1,12 +1,9 @@
-// PLACEHOLDER: keep these exports; their owner replaces the bodies.
-import type { ReactNode } from 'react';
 import { loadable } from '../../ui/loadable';
 import type { Screens } from '../../ui/navigation';
-import type { TileSize } from '../../ui/Tile';
 
-const Nothing = (): ReactNode => null;
+export { NotesTile } from './NotesTile';
+
 export const screens: Screens<'Notes' | 'NoteEditor'> = {
-  Notes: loadable(async () => Nothing),
-  NoteEditor: loadable(async () => Nothing),
+  Notes: loadable(async () => (await import('./NotesScreen')).NotesScreen),
+  NoteEditor: loadable(async () => (await import('./NoteEditor')).NoteEditor),
 };
-export const NotesTile = (_props: TileSize): ReactNode => null;

@@ -1,0 +1,64 @@
+import { NIGHT } from '../src/ui/palette';
+import { aNote } from '../test/records';
+import { expectAccessible, expectTidy } from './support/audit';
+import { SIZES, button, expect, test } from './support/board';
+
+const rgb = (hex) =>
+  `rgb(${hex
+    .match(/\w\w/g)
+    .map((pair) => parseInt(pair, 16))
+    .join(', ')})`;
+
+const groundOf = (locator) =>
+  locator.evaluate((element) => {
+    while (getComputedStyle(element).backgroundColor === 'rgba(0, 0, 0, 0)') element = element.parentElement;
+    return getComputedStyle(element).backgroundColor;
+  });
+
+test('check 11: with night from 21:00 to 07:00, Notes is dark at 22:00', async ({ page, open }) => {
+  await open({
+    now: '2027-03-10T22:00:00Z',
+    settings: { themeMode: 'auto', nightStart: '21:00', nightEnd: '07:00' },
+    notes: [aNote('Bins out', { color: 'green' })],
+  });
+  await button(page, /^Notes/).click();
+  expect(await groundOf(page.getByRole('heading', { name: 'Notes' }))).toBe(rgb(NIGHT.background));
+  expect(await groundOf(button(page, 'Bins out'))).toBe(rgb(NIGHT.hues.green.tint));
+});
+
+test('a note added far down a full grid comes into view, and shows on Home as plain text', async ({ page, open }) => {
+  await open({ notes: Array.from({ length: 199 }, (_, index) => aNote(`Note ${index}`)) });
+  await button(page, /^Notes/).click();
+  await button(page, 'Note 198').hover();
+  await page.mouse.wheel(0, 5000);
+  await expect(button(page, 'Note 198')).toBeHidden();
+  await button(page, 'Add note').click();
+  await page.getByRole('textbox', { name: 'Note' }).fill('<b>Key</b> is with Jo');
+  await page.getByRole('switch', { name: /^Pin to Home/ }).click();
+  await button(page, 'Save').dblclick();
+  await expect(button(page, '<b>Key</b> is with Jo')).toBeInViewport();
+  await page.reload();
+  await expect(button(page, /^Notes/)).toContainText('<b>Key</b> is with Jo');
+});
+
+const TEXTS = ['W'.repeat(500), 'line\n'.repeat(90), 'שלום 👨‍👩‍👧', 'Grandma arrives at 4', 'Milk', 'Bins'];
+
+for (const [name, size] of Object.entries(SIZES)) {
+  test(`notes fit the ${name} screen, also with 130% text`, async ({ page, open }) => {
+    await page.setViewportSize(size);
+    await open({ notes: TEXTS.map((text) => aNote(text, { pinned: true })) });
+    for (const fontSize of ['100%', '130%']) {
+      await page.reload();
+      await page.evaluate((value) => {
+        document.documentElement.style.fontSize = value;
+        window.dispatchEvent(new Event('resize'));
+      }, fontSize);
+      for (const next of [/^Notes/, 'Bins', 'Back']) {
+        await expect(button(page, next)).toBeVisible();
+        await expectTidy(page, `${fontSize} ${next}`);
+        await expectAccessible(page, `${fontSize} ${next}`);
+        await button(page, next).click();
+      }
+    }
+  });
+}
