@@ -1,14 +1,11 @@
-// PLACEHOLDER: keep these exports; their owner replaces the bodies.
-import type { ReactNode } from 'react';
 import { loadable } from '../../ui/loadable';
 import type { Screens } from '../../ui/navigation';
-import type { TileSize } from '../../ui/Tile';
 
-const Nothing = (): ReactNode => null;
+export { TimerTile } from './TimerTile';
+
 export const screens: Screens<'Timer'> = {
-  Timer: loadable(async () => Nothing),
+  Timer: loadable(async () => (await import('./TimerScreen')).TimerScreen),
 };
-export const TimerTile = (_props: TileSize): ReactNode => null;
-export const AlarmOverlay = loadable<object>(async () => Nothing);
-export const SoundSettings = loadable<object>(async () => Nothing);
-export const TimersGlance = loadable<{ large: boolean }>(async () => Nothing);
+export const AlarmOverlay = loadable<object>(async () => (await import('./AlarmOverlay')).AlarmOverlay);
+export const SoundSettings = loadable<object>(async () => (await import('./SoundSettings')).SoundSettings);
+export const TimersGlance = loadable<{ large: boolean }>(async () => (await import('./TimersGlance')).TimersGlance);

@@ -1,0 +1,46 @@
+import { useState, type ReactNode } from 'react';
+import { useDraft, useStore } from '../../board/context';
+import { TimerControls } from '../../board/timers/controls';
+import type { Timer } from '../../domain/records/timers';
+import { words } from '../../i18n/en/common';
+import { timerWords as say } from '../../i18n/en/timers';
+import { Button } from '../../ui/Button';
+import { Dialog } from '../../ui/Dialog';
+import { TextField } from '../../ui/TextField';
+import { useOnce } from '../../ui/useOnce';
+import { refusalIn } from './refusals';
+
+export function LabelDialog({ timer, onClose }: { timer: Timer; onClose: () => void }): ReactNode {
+  const controls = useStore(TimerControls);
+  const [label, setLabel] = useState(timer.label ?? '');
+  const [refused, setRefused] = useState<ReturnType<typeof refusalIn>>(null);
+  useDraft(label !== (timer.label ?? ''));
+  const save = useOnce(async () => {
+    const outcome = await controls.relabel(timer.id, label);
+    if (outcome.ok) onClose();
+    else setRefused(refusalIn(outcome));
+  });
+  const actions = (
+    <>
+      <Button grow label={words.cancel} onPress={onClose} />
+      <Button grow kind="primary" label={words.save} onPress={save} />
+    </>
+  );
+  return (
+    <Dialog hasField title={say.labelTitle} onClose={onClose} actions={actions}>
+      <TextField
+        autoFocus
+        label={say.label}
+        placeholder={say.labelExample}
+        returnKeyType="done"
+        value={label}
+        problem={refused && say.problems[refused]}
+        onChange={(text) => {
+          setLabel(text);
+          setRefused(null);
+        }}
+        onSubmitEditing={save}
+      />
+    </Dialog>
+  );
+}
