@@ -104,13 +104,14 @@ export class Chores {
   tick({ choreId, personId, date, done }: Ticking): Promise<Outcome<TickProblem>> {
     const isThis = (one: Omit<Tick, 'stars'>): boolean => one.choreId === choreId && one.personId === personId;
     return this.board.commit<TickProblem>((writes) => {
-      const duty = this.rota.dutiesOn(date).find(isThis);
+      const chore = this.board.records.chores.get(choreId);
+      const duty = chore && this.rota.dutiesOn(date, [chore]).find(isThis);
       if (!duty) return { code: 'notTheirs' };
       if (duty.done === done) return null;
       if (done && date > this.board.clock.today) return { code: 'notYet' };
       const others = this.rota.ticksOn(date).filter((tick) => !isThis(tick));
       this.keepTicks(writes, date, done ? [...others, { choreId, personId, stars: duty.stars }] : others);
-      if (done) this.noteTurn(writes, choreId, date);
+      if (done) this.noteTurn(writes, chore, date);
       return null;
     });
   }
@@ -144,9 +145,8 @@ export class Chores {
   }
 
   /** Counts turns from here on. No turn changes, but old holidays can no longer shift one, and the count stays short. */
-  private noteTurn(writes: Writes, choreId: string, doneOn: CivilDate): void {
-    const chore = this.board.records.chores.get(choreId);
-    if (!chore?.takesTurns || chore.people.length < 2 || (chore.turn && chore.turn.date > doneOn)) return;
+  private noteTurn(writes: Writes, chore: Chore, doneOn: CivilDate): void {
+    if (!chore.takesTurns || chore.people.length < 2 || (chore.turn && chore.turn.date > doneOn)) return;
     const date = addDays(doneOn, 1);
     const personId = whoseTurn(chore, toDay(date), this.rota.household);
     if (personId) writes.put('chores', { ...chore, turn: { date, personId } });

@@ -1,11 +1,11 @@
 import { computed, computedStruct, makeObservable } from 'mobx';
-import { holidaysOf } from '../../domain/calendar/occurrences';
 import { dutiesOn, inDayOrder, type Duty } from '../../domain/chores/duties';
 import type { Household } from '../../domain/chores/turns';
 import { toDay, type CivilDate } from '../../domain/dates';
 import type { Chore, Tick } from '../../domain/records/chores';
 import type { Person } from '../../domain/records/people';
 import type { Board } from '../board';
+import { Holidays } from '../calendar/holidays';
 import { People } from '../people/people';
 
 export interface Progress {
@@ -30,7 +30,7 @@ export class Rota {
 
   get household(): Household {
     const present = new Set(this.board.records.people.all.map(({ id }) => id));
-    return { isHoliday: holidaysOf(this.board.records.events.all), isPresent: (id) => present.has(id) };
+    return { isHoliday: this.board.get(Holidays).isHoliday, isPresent: (id) => present.has(id) };
   }
 
   /** Those who have something to do today. */
@@ -46,7 +46,7 @@ export class Rota {
     return this.board.records.choreDays.get(date)?.ticks ?? [];
   }
 
-  dutiesOn(date: CivilDate): Duty[] {
-    return dutiesOn(toDay(date), this.all, this.ticksOn(date), this.household);
+  dutiesOn(date: CivilDate, chores: readonly Chore[] = this.all): Duty[] {
+    return dutiesOn(toDay(date), chores, this.ticksOn(date), this.household);
   }
 }

@@ -4,6 +4,7 @@ import { Chores } from '../../board/chores/chores';
 import { useBoard, useDraft, useStore } from '../../board/context';
 import { CHORE_LIMITS, draftOfChore, newChoreDraft } from '../../domain/chores/drafts';
 import type { ChoreDraft, ChoreProblem } from '../../domain/chores/drafts';
+import { reanchored } from '../../domain/events/repeats';
 import { newId } from '../../domain/ids';
 import { choreWords as say } from '../../i18n/en/chores';
 import { words } from '../../i18n/en/common';
@@ -11,6 +12,7 @@ import { Card, Row } from '../../ui/Box';
 import { Button } from '../../ui/Button';
 import { DateField } from '../../ui/DateField';
 import { useGo, type ScreenProps } from '../../ui/navigation';
+import { RepeatField } from '../../ui/RepeatField';
 import { Stepper, Toggle } from '../../ui/rows';
 import { Columns, Screen } from '../../ui/Screen';
 import { TextField } from '../../ui/TextField';
@@ -80,12 +82,18 @@ export function ChoreEditor({ params }: ScreenProps<'ChoreEditor'>): ReactNode {
             <WhoFields id={id} draft={draft} problem={aboutWho ? message : null} onChange={change} />
           </Card>
           <Card>
+            <RepeatField
+              label={say.repeat}
+              start={draft.date}
+              rrule={draft.rrule}
+              onChange={(rrule) => change({ rrule })}
+            />
             <Row gap="half">
               <DateField
                 grow
                 label={draft.rrule ? say.starts : say.day}
                 value={draft.date}
-                onChange={(date) => change({ date })}
+                onChange={(date) => change({ date, rrule: reanchored(draft.rrule, draft.date, date) })}
               />
               <TimeField
                 grow

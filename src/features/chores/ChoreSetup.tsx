@@ -14,6 +14,7 @@ import type { Chore } from '../../domain/records/chores';
 import type { Person } from '../../domain/records/people';
 import { choreWords as say } from '../../i18n/en/chores';
 import { words } from '../../i18n/en/common';
+import { describeRule } from '../../i18n/en/repeats';
 import { Column, Row } from '../../ui/Box';
 import { Button } from '../../ui/Button';
 import { Empty } from '../../ui/Empty';
@@ -43,7 +44,7 @@ const ChoreRow = observer(function ChoreRow({ chore }: { chore: Chore }): ReactN
   const rule = ruleOf(chore);
   const who = chore.takesTurns && names.length > 1 ? say.inTurn(names) : names.join(', ') || say.nobody;
   const when = [
-    !rule && wording.date(chore.date, 'medium'),
+    rule ? describeRule(chore.rrule, chore.date, wording) : wording.date(chore.date, 'medium'),
     chore.time && wording.time(chore.time),
     rule && chore.skipsHolidays && say.notInHolidays,
     over && say.noMoreDays,

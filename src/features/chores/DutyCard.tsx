@@ -77,8 +77,8 @@ export const DutyCard = memo(function DutyCard(props: DutyCardProps): ReactNode 
             size={fit === 'tight' ? target - 12 : Math.max(target - 8, dp(76))}
           />
           {done && !roomy && (
-            <View style={[styles.seal, mark]}>
-              <Icon icon={Check} tone="onSolid" size={dp(20)} />
+            <View style={[styles.seal, { borderColor: hue.solid }]}>
+              <Icon icon={Check} tone={person.color} size={dp(22)} />
             </View>
           )}
         </Bounce>
@@ -121,6 +121,14 @@ const useStyles = themedStyles(({ colors, dp, target }) => {
     details: { flexDirection: 'row', alignItems: 'center', gap: dp(6) },
     box: { ...round, width: target * 0.66, height: target * 0.66, borderWidth: 3, borderColor: colors.outline },
     ticked: { borderColor: colors.surface, backgroundColor: colors.surface },
-    seal: { ...round, position: 'absolute', right: -dp(6), bottom: -dp(4), padding: dp(3) },
+    seal: {
+      ...round,
+      position: 'absolute',
+      right: -dp(6),
+      bottom: -dp(4),
+      padding: dp(3),
+      borderWidth: 2,
+      backgroundColor: colors.surface,
+    },
   };
 });

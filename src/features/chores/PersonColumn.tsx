@@ -3,7 +3,7 @@ import Star from 'lucide-react-native/icons/star';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { compareStructural, computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useCallback, useMemo, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Chores } from '../../board/chores/chores';
 import { useBoard, useStore } from '../../board/context';
@@ -21,6 +21,8 @@ import { themedStyles, useTheme } from '../../ui/theme';
 import { Bounce } from './Bounce';
 import { DutyCard, type Fit } from './DutyCard';
 import { RewardTrack } from './RewardTrack';
+
+const FIRST_CARDS = 6;
 
 interface PersonColumnProps {
   person: Person;
@@ -63,6 +65,8 @@ export const PersonColumn = observer(function PersonColumn(props: PersonColumnPr
     [chores, date, notices, onCelebrate],
   );
 
+  // Cards below the fold follow the first frame.
+  const drawn = useDeferredValue(Infinity, FIRST_CARDS);
   const reward = records.rewards.get(person.id);
   const done = duties.filter((duty) => duty.done).length;
   const allDone = done > 0 && done === duties.length;
@@ -99,7 +103,7 @@ export const PersonColumn = observer(function PersonColumn(props: PersonColumnPr
           </Text>
         </Row>
       )}
-      {duties.map(({ personId, ...duty }) => (
+      {duties.slice(0, drawn).map(({ personId, ...duty }) => (
         <DutyCard key={`${date} ${duty.choreId}`} {...duty} person={person} fit={fit} onTick={tick} />
       ))}
       <View style={styles.rest}>

@@ -2,6 +2,7 @@ import Star from 'lucide-react-native/icons/star';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, Easing, StyleSheet, View } from 'react-native';
 import { COLORS } from '../../domain/colors';
+import type { LucideIcon } from '../../ui/Icon';
 import { NATIVE_DRIVER } from '../../ui/motion';
 import { DAY, NIGHT } from '../../ui/palette';
 
@@ -12,6 +13,8 @@ interface StarBurstProps {
   size: number;
   ms: number;
 }
+
+const Glyph: LucideIcon = Star;
 
 /** Spreads any number of stars evenly, with no two in line. */
 const GOLDEN_ANGLE = 2.39996;
@@ -48,9 +51,9 @@ export function StarBurst({ count, reach, size, ms }: StarBurstProps): ReactNode
         ];
         return (
           <Animated.View key={index} style={{ position: 'absolute', transform }}>
-            <Star
+            <Glyph
               color={DAY.hues[hue].solid}
-              strokeWidth={1}
+
               fill={NIGHT.hues[hue].solid}
               size={size * (1 - (index % 3) * 0.2)}
             />

@@ -1,0 +1,102 @@
+import { seed, testBoard } from '../../../test/board';
+import { aDinner, aDish } from '../../../test/kitchen';
+import { daysFrom } from '../../domain/dates';
+import { Dinners } from './dinners';
+import { Dishes } from './dishes';
+import { Tonight } from './tonight';
+
+const [WED, THU, FRI] = daysFrom('2027-03-10', 3);
+
+async function kitchen(records = {}) {
+  const { board } = await testBoard();
+  await seed(board, records);
+  return {
+    board,
+    dinners: board.get(Dinners),
+    dishes: board.get(Dishes),
+    menu: () => [WED, THU, FRI].map((day) => board.records.dinners.get(day)?.name ?? '-').join(),
+  };
+}
+
+test('a typed dinner takes its dish’s spelling, follows a rename and outlives the dish', async () => {
+  const dish = aDish('Fish pie');
+  const { dinners, dishes, menu } = await kitchen({ dishes: [dish] });
+  await dinners.plan(WED, '  fish   PIE ');
+  expect(menu()).toBe('Fish pie,-,-');
+  await dishes.save(dish.id, { name: 'Gran’s pie', ingredients: '' });
+  await dishes.remove(dish);
+  expect(menu()).toBe('Gran’s pie,-,-');
+});
+
+test('an empty or over-long dinner is refused', async () => {
+  const { dinners, menu } = await kitchen();
+  expect((await dinners.plan(WED, ' ')).problem.code).toBe('empty');
+  expect((await dinners.plan(WED, 'x'.repeat(61))).problem).toEqual({ code: 'tooLong', limit: 60 });
+  expect(menu()).toBe('-,-,-');
+});
+
+test('tonight follows midnight, and hiding Dinners', async () => {
+  const { board } = await kitchen({ dinners: [aDinner(WED, 'Soup'), aDinner(THU, 'Tacos')] });
+  expect(board.get(Tonight).name).toBe('Soup');
+  await jest.advanceTimersByTimeAsync(12 * 3_600_000);
+  expect(board.get(Tonight).name).toBe('Tacos');
+  await board.preferences.change({ hideDinners: true });
+  expect(board.get(Tonight).name).toBeUndefined();
+});
+
+test('moving a dinner swaps it with one that is there', async () => {
+  const { dinners, menu } = await kitchen({ dinners: [aDinner(WED, 'Soup'), aDinner(THU, 'Tacos')] });
+  await dinners.move(WED, THU);
+  await dinners.move(WED, FRI);
+  expect(menu()).toBe('-,Soup,Tacos');
+});
+
+test('copying the week before fills only the free days, as not yet shopped for', async () => {
+  const earlier = [aDinner('2027-03-03', 'Pie'), aDinner('2027-03-04', 'Stew', { shopped: true })];
+  const { board, dinners, menu } = await kitchen({ dinners: [...earlier, aDinner(WED, 'Soup')] });
+  await dinners.copyWeekBefore([WED, THU, FRI]);
+  expect(menu()).toBe('Soup,Stew,-');
+  expect(board.records.dinners.get(THU).shopped).toBe(false);
+});
+
+test('ideas begin with what the family has gone longest without', async () => {
+  const { dinners } = await kitchen({
+    dishes: [aDish('Soup'), aDish('Tart')],
+    dinners: [aDinner('2027-03-01', 'soup'), aDinner('2027-03-02', 'Pie'), aDinner('2027-03-05', 'Soup')],
+  });
+  expect(dinners.ideas.map(({ name }) => name)).toEqual(['Tart', 'Pie', 'Soup']);
+});
+
+test('only 120 dinners are kept, and planning under a wrong clock leaves this week’s', async () => {
+  const history = daysFrom('2026-11-11', 120).map((day) => aDinner(day, 'Soup'));
+  const { board, dinners, menu } = await kitchen({ dinners: history });
+  for (const day of ['2099-01-01', '2000-01-01', '2000-01-02']) await dinners.plan(day, 'Pie');
+  expect(board.records.dinners.all).toHaveLength(120);
+  expect(board.records.dinners.get('2000-01-01').name).toBe('Pie');
+  expect(menu()).toBe('Soup,-,-');
+});
+
+describe('dishes', () => {
+  test('pasted ingredients lose their bullets and blank lines', async () => {
+    const { dishes } = await kitchen();
+    await dishes.save('pie', { name: 'Pie', ingredients: '• Flour\r\n\n- 2 eggs\n  Self-raising  flour ' });
+    expect(dishes.named('PIE').ingredients).toEqual(['Flour', '2 eggs', 'Self-raising flour']);
+  });
+
+  test.each([
+    ['no name', { name: '' }, { code: 'empty' }],
+    ['a name in use', { name: 'soup' }, { code: 'duplicate' }],
+    ['41 ingredients', { ingredients: 'Salt\n'.repeat(41) }, { code: 'tooManyIngredients', limit: 40 }],
+    ['a long line', { ingredients: `Salt\n\n${'x'.repeat(61)}` }, { code: 'longIngredient', line: 3, limit: 60 }],
+  ])('refuses %s', async (_, draft, problem) => {
+    const { dishes } = await kitchen({ dishes: [aDish('Soup')] });
+    expect((await dishes.save('new', { name: 'Pie', ingredients: '', ...draft })).problem).toEqual(problem);
+  });
+
+  test('a 201st is refused, while the others can still be edited', async () => {
+    const { dishes } = await kitchen({ dishes: Array.from({ length: 200 }, (_, index) => aDish(`Dish ${index}`)) });
+    const draft = { name: 'Pie', ingredients: '' };
+    expect((await dishes.save('new', draft)).problem).toEqual({ code: 'full', limit: 200 });
+    expect((await dishes.save(dishes.all[0].id, draft)).ok).toBe(true);
+  });
+});

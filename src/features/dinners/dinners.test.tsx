@@ -1,0 +1,31 @@
+import { control, maybe, openApp, press, screen, tap, type } from '../../../test/app';
+import { aDinner, aDish } from '../../../test/kitchen';
+
+test('Dinners stays off Home until one is planned, and leaves when hidden', async () => {
+  await openApp();
+  expect(maybe('button', /^Dinners/)).toBeNull();
+  await press('Settings');
+  await tap('tab', 'Dinners');
+  await press('Tonight 10 Mar: Plan dinner');
+  await press('Save');
+  expect(screen.getByText('Enter a meal.')).toBeOnTheScreen();
+  await type('Dinner', 'Fish pie', { enter: true });
+  await tap('tab', 'Home');
+  expect(control('button', 'Dinners. Tonight: Fish pie')).toBeOnTheScreen();
+  await press('Settings');
+  await tap('switch', 'Show Dinners');
+  await tap('tab', 'Home');
+  expect(maybe('button', /^Dinners/)).toBeNull();
+});
+
+test('a dish is picked in one tap, then moved to another day', async () => {
+  const { board } = await openApp({ records: { dishes: [aDish('Tacos')], dinners: [aDinner('2027-03-10', 'Soup')] } });
+  await press(/^Dinners/);
+  await press(/^Friday/);
+  await press('Tacos');
+  await press(/^Friday.*Tacos/);
+  await press('Move');
+  await press(/^Wednesday/);
+  expect(board.records.dinners.get('2027-03-10').name).toBe('Tacos');
+  expect(control('button', /^Friday.*Soup/)).toBeOnTheScreen();
+});
