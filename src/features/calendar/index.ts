@@ -1,16 +1,13 @@
-// PLACEHOLDER: keep these exports; their owner replaces the bodies.
-import type { ReactNode } from 'react';
 import { loadable } from '../../ui/loadable';
 import type { Screens } from '../../ui/navigation';
-import type { TileSize } from '../../ui/Tile';
 
-const Nothing = (): ReactNode => null;
+export { CountdownsTile } from './home/CountdownsTile';
+export { TodayTile } from './home/TodayTile';
+
 export const screens: Screens<'Calendar' | 'Upcoming' | 'EventEditor'> = {
-  Calendar: loadable(async () => Nothing),
-  Upcoming: loadable(async () => Nothing),
-  EventEditor: loadable(async () => Nothing),
+  Calendar: loadable(async () => (await import('./CalendarScreen')).CalendarScreen),
+  Upcoming: loadable(async () => (await import('./UpcomingScreen')).UpcomingScreen),
+  EventEditor: loadable(async () => (await import('./editor/EventEditor')).EventEditor),
 };
-export const TodayTile = (_props: TileSize): ReactNode => null;
-export const CountdownsTile = (_props: TileSize): ReactNode => null;
-export const ReminderOverlay = loadable<object>(async () => Nothing);
-export const TodayGlance = loadable<{ large: boolean }>(async () => Nothing);
+export const ReminderOverlay = loadable<object>(async () => (await import('./ReminderOverlay')).ReminderOverlay);
+export const TodayGlance = loadable<{ large: boolean }>(async () => (await import('./home/TodayGlance')).TodayGlance);

@@ -1,0 +1,67 @@
+import { computed, makeObservable } from 'mobx';
+import { occurrencesBetween, type Occurrence, type Surroundings } from '../../domain/calendar/occurrences';
+import { addDays, type CivilDate } from '../../domain/dates';
+import { EVENING, countdowns, isOver, onDay, sameOccurrences, upcoming } from '../../domain/events/agenda';
+import type { Board } from '../board';
+import { Holidays } from './holidays';
+
+const occurrences = computed({ equals: sameOccurrences });
+
+/** Reads the calendar. Each answer keeps its identity until it changes, so a minute passing redraws nothing. */
+export class Agenda {
+  constructor(private readonly board: Board) {
+    makeObservable<Agenda, 'twoDays'>(this, {
+      around: computed,
+      isEmpty: computed,
+      upcoming: computed,
+      twoDays: computed,
+      today: occurrences,
+      over: occurrences,
+      tomorrow: occurrences,
+      countdowns: occurrences,
+    });
+  }
+
+  get around(): Surroundings {
+    return { zone: this.board.clock.zone, holidays: this.board.get(Holidays).isHoliday };
+  }
+
+  get isEmpty(): boolean {
+    return this.board.records.events.all.length === 0;
+  }
+
+  get upcoming(): Occurrence[] {
+    return upcoming(this.board.records.events.all, this.board.clock.today, this.around);
+  }
+
+  between(from: CivilDate, to: CivilDate): Occurrence[] {
+    return occurrencesBetween(this.board.records.events.all, from, to, this.around);
+  }
+
+  get today(): Occurrence[] {
+    return onDay(this.twoDays, this.board.clock.today);
+  }
+
+  /** Those of today's that have finished. */
+  get over(): Occurrence[] {
+    const { today, minute } = this.board.clock;
+    return this.today.filter((one) => isOver(one, today, minute));
+  }
+
+  /** Empty until the evening. Leaves out what is on today's list already. */
+  get tomorrow(): Occurrence[] {
+    const { today, minute } = this.board.clock;
+    if (minute < EVENING) return [];
+    return onDay(this.twoDays, addDays(today, 1)).filter(({ startDate }) => startDate > today);
+  }
+
+  get countdowns(): Occurrence[] {
+    const { events } = this.board.records;
+    return countdowns(events.all, this.board.clock.today, this.around, (id) => events.get(id));
+  }
+
+  private get twoDays(): Occurrence[] {
+    const { today } = this.board.clock;
+    return this.between(today, addDays(today, 1));
+  }
+}

@@ -1,0 +1,112 @@
+import Cake from 'lucide-react-native/icons/cake';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Pin from 'lucide-react-native/icons/pin';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Agenda } from '../../../board/calendar/agenda';
+import { useStore } from '../../../board/context';
+import type { Occurrence } from '../../../domain/calendar/occurrences';
+import { daysBetween } from '../../../domain/dates';
+import { COUNTDOWNS } from '../../../domain/events/agenda';
+import { agendaWords as say } from '../../../i18n/en/agenda';
+import { words } from '../../../i18n/en/common';
+import { Icon } from '../../../ui/Icon';
+import { useLocale } from '../../../ui/locale';
+import { useGo } from '../../../ui/navigation';
+import { Text } from '../../../ui/Text';
+import { themedStyles, useTheme } from '../../../ui/theme';
+import { Tile, roomIn, type TileSize } from '../../../ui/Tile';
+import { ageText, keyOf } from '../entry';
+import { widthOf } from './fit';
+
+function Countdown({ one, days, width, height }: TileSize & { one: Occurrence; days: number }): ReactNode {
+  const { colors, dp, fonts } = useTheme();
+  const styles = useStyles();
+  const { title, color, kind, pinned } = one.event;
+  const icon = kind === 'birthday' ? Cake : pinned ? Pin : null;
+  const count =
+    days === 1
+      ? widthOf(words.tomorrow, fonts.label.fontSize)
+      : widthOf(`${days}`, fonts.title.fontSize) + fonts.caption.fontSize * 2.5;
+  const room = width - fonts.label.fontSize - count - dp(20);
+  const needs = (size: 'body' | 'label', age: string): number =>
+    widthOf(title, fonts[size].fontSize) * 0.92 + widthOf(age, fonts.caption.fontSize);
+  const age = needs('label', ageText(one)) <= room ? ageText(one) : '';
+  const twoLines = height >= fonts.caption.lineHeight * 2;
+  const size = needs('body', age) <= room ? 'body' : needs('label', age) <= room || !twoLines ? 'label' : 'caption';
+  return (
+    <View style={[styles.row, { height }]}>
+      <View style={styles.mark}>
+        {icon ? (
+          <Icon icon={icon} tone={color} size={fonts.label.fontSize} />
+        ) : (
+          <View style={[styles.dot, { backgroundColor: colors.hues[color].solid }]} />
+        )}
+      </View>
+      <View style={styles.name}>
+        <Text size={size} weight="medium" lines={size === 'caption' ? 2 : 1} style={styles.shrink}>
+          {title}
+        </Text>
+        {age !== '' && (
+          <Text size="caption" weight="medium" tone="muted">
+            {age}
+          </Text>
+        )}
+      </View>
+      {days === 1 ? (
+        <Text size="label" weight="bold" tone={color}>
+          {words.tomorrow}
+        </Text>
+      ) : (
+        <Text size="title" weight="bold" tone={color} style={{ lineHeight: height }}>
+          {days}
+          <Text size="caption" tone="muted">{` ${say.days}`}</Text>
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export const CountdownsTile = observer(function CountdownsTile(size: TileSize): ReactNode {
+  const { countdowns } = useStore(Agenda);
+  const { today } = useLocale();
+  const styles = useStyles();
+  const go = useGo();
+  const room = roomIn(useTheme(), size);
+  const daysTo = (one: Occurrence): number => daysBetween(today, one.startDate);
+  const said = countdowns.map((one) => `${`${one.event.title} ${ageText(one)}`.trim()} – ${say.daysLeft(daysTo(one))}`);
+  const label = [say.upcoming, ...(said.length > 0 ? said : [say.noCountdowns, say.countdownsHint])].join('. ');
+  return (
+    <Tile {...size} label={label} title={say.upcoming} icon={Hourglass} tone="purple" onPress={() => go.to('Upcoming')}>
+      {countdowns.map((one) => (
+        <Countdown
+          key={keyOf(one)}
+          one={one}
+          days={daysTo(one)}
+          width={room.width}
+          height={Math.floor(room.height / COUNTDOWNS)}
+        />
+      ))}
+      {countdowns.length === 0 && (
+        <View style={styles.empty}>
+          <Text size="label" weight="medium" center>
+            {say.noCountdowns}
+          </Text>
+          <Text size="caption" tone="muted" center>
+            {say.countdownsHint}
+          </Text>
+        </View>
+      )}
+    </Tile>
+  );
+});
+
+const useStyles = themedStyles(({ dp, fonts, half, pad }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: dp(10) },
+  mark: { width: fonts.label.fontSize + 2, alignItems: 'center' },
+  dot: { width: dp(14), height: dp(14), borderRadius: dp(7) },
+  name: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: half },
+  shrink: { flexShrink: 1 },
+  empty: { flex: 1, justifyContent: 'center', gap: half, marginBottom: pad },
+}));

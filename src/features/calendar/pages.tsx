@@ -1,0 +1,150 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useStore } from '../../board/context';
+import { People } from '../../board/people/people';
+import type { Occurrence } from '../../domain/calendar/occurrences';
+import { monthGrid, startOfMonth, startOfWeek, weekdayOf, type CivilDate } from '../../domain/dates';
+import { calendarWords as say } from '../../i18n/en/calendar';
+import { words } from '../../i18n/en/common';
+import { useLocale } from '../../ui/locale';
+import { Press } from '../../ui/Press';
+import { Text } from '../../ui/Text';
+import { themedStyles, useTheme } from '../../ui/theme';
+import { DayCell } from './DayCell';
+import { entryOf, keyOf, spoken } from './entry';
+import { Badges } from './marks';
+import { useDays } from './useDays';
+
+interface PageProps {
+  /** Any day of the page. */
+  date: CivilDate;
+  chosen: CivilDate | null;
+  people: readonly string[];
+  onPick: (date: CivilDate) => void;
+  onOpen: (one: Occurrence) => void;
+}
+
+export const MonthPage = observer(function MonthPage({ date, chosen, people, onPick }: PageProps): ReactNode {
+  const { wording, weekStart } = useLocale();
+  const styles = useStyles();
+  const grid = monthGrid(date, weekStart);
+  const days = useDays(grid[0] ?? date, grid.length, people);
+  const weeks = Array.from({ length: days.length / 7 }, (_, week) => days.slice(week * 7, week * 7 + 7));
+  return (
+    <ScrollView contentContainerStyle={styles.month}>
+      <View style={styles.row} aria-hidden>
+        {grid.slice(0, 7).map((day, index) => (
+          <Text key={index} size="caption" weight="medium" tone="muted" center grow lines={1}>
+            {wording.weekday(weekdayOf(day), 'shortWeekday')}
+          </Text>
+        ))}
+      </View>
+      {weeks.map((week, row) => (
+        <View key={row} style={[styles.row, styles.week]}>
+          {week.map((day, column) => (
+            <DayCell
+              key={column}
+              dots
+              day={day}
+              chosen={day.date === chosen}
+              outside={startOfMonth(day.date) !== startOfMonth(date)}
+              onPress={onPick}
+            />
+          ))}
+        </View>
+      ))}
+    </ScrollView>
+  );
+});
+
+const EventCard = observer(function EventCard({
+  one,
+  date,
+  onOpen,
+}: Pick<PageProps, 'date' | 'onOpen'> & { one: Occurrence }): ReactNode {
+  const { colors, fonts, portrait } = useTheme();
+  const styles = useStyles();
+  const { title, color, people } = one.event;
+  const entry = entryOf(one, date, useLocale().wording, useStore(People).among(people));
+  const badges = <Badges people={entry.people} size={fonts.caption.lineHeight} most={3} />;
+  return (
+    <Press
+      label={spoken(entry)}
+      onPress={() => onOpen(one)}
+      style={[styles.card, { backgroundColor: colors.hues[color].tint }]}
+    >
+      <View style={styles.cardTop}>
+        <Text size="caption" weight="bold" tone={color} lines={1} style={styles.shrink}>
+          {entry.age || entry.start}
+        </Text>
+        {badges}
+      </View>
+      <Text size={portrait ? 'caption' : 'label'} weight="medium" lines={2}>
+        {title}
+      </Text>
+    </Press>
+  );
+});
+
+const MOST_CARDS = 6;
+
+/** A phone's columns are too narrow for words, so they hold dots. */
+export const WeekPage = observer(function WeekPage({ date, chosen, people, onPick, onOpen }: PageProps): ReactNode {
+  const { wording, weekStart } = useLocale();
+  const { phone, portrait } = useTheme();
+  const styles = useStyles();
+  const days = useDays(startOfWeek(date, weekStart), 7, people);
+  const narrow = phone && portrait;
+  return (
+    <View style={styles.page}>
+      <View style={styles.row}>
+        {days.map((day, column) => (
+          <DayCell key={column} named dots={narrow} day={day} chosen={day.date === chosen} onPress={onPick} />
+        ))}
+      </View>
+      {!narrow && (
+        <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={[styles.row, styles.columns]}>
+          {days.map(({ date: day, occurrences }, column) => {
+            const shown = occurrences.length > MOST_CARDS ? occurrences.slice(0, MOST_CARDS - 1) : occurrences;
+            const more = words.more(occurrences.length - shown.length);
+            return (
+              <View key={column} style={styles.column}>
+                {shown.map((one) => (
+                  <EventCard key={keyOf(one)} one={one} date={day} onOpen={onOpen} />
+                ))}
+                {shown !== occurrences && (
+                  <Press
+                    label={say.moreOn(more, wording.date(day, 'weekday'))}
+                    onPress={() => onPick(day)}
+                    style={styles.more}
+                  >
+                    <Text size="caption" weight="bold" tone="accent" center>
+                      {more}
+                    </Text>
+                  </Press>
+                )}
+              </View>
+            );
+          })}
+        </ScrollView>
+      )}
+    </View>
+  );
+});
+
+const useStyles = themedStyles(({ colors, dp, portrait, target }) => {
+  const seam = dp(4);
+  return {
+    page: { flex: 1, gap: seam },
+    month: { flexGrow: 1, gap: seam },
+    row: { flexDirection: 'row', gap: seam },
+    week: { flexGrow: 1, minHeight: target },
+    columns: { flexGrow: 1 },
+    column: { flex: 1, gap: seam, padding: seam, borderRadius: dp(16), backgroundColor: colors.surface },
+    card: { paddingHorizontal: dp(portrait ? 6 : 10), paddingVertical: dp(8), borderRadius: dp(12) },
+    cardTop: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+    shrink: { maxWidth: '100%' },
+    more: { justifyContent: 'center' },
+  };
+});
