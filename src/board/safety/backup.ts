@@ -1,0 +1,184 @@
+import { action, makeObservable, observableRef } from 'mobx';
+import type { PickedFile } from '../../device/files/types';
+import type { Photo } from '../../domain/records/photos';
+import { FAMILY_TABLES, type AnyRecord, type TableName } from '../../domain/records/tables';
+import { wallClockAt } from '../../domain/zones';
+import { BackupError, type BackupFault, type BoardRecords, type Step } from '../../formats/backup/format';
+import { openBackup, type OpenBackup } from '../../formats/backup/read';
+import { writeBackup } from '../../formats/backup/write';
+import { backupWords as say } from '../../i18n/en/backup';
+import type { Board } from '../board';
+import { Bin } from './bin';
+import { Lock } from './lock';
+import { recordsOf } from './reading';
+import { PhotoCopies, replaceRecords } from './restore';
+import { upkeepOf } from './seenTime';
+
+export type Work = 'saving' | 'checking' | 'restoring';
+
+export interface Preview {
+  readonly createdAt: number;
+  readonly counts: readonly { table: TableName; backup: number; board: number }[];
+  readonly missingPhotos: number;
+}
+
+export type BackupState =
+  | { step: 'working'; work: Work; percent: number }
+  | { step: 'preview'; preview: Preview }
+  | { step: 'failed'; work: Work; fault: BackupFault | 'device' };
+
+class Cancelled extends Error {}
+
+const countOf = (records: BoardRecords, table: TableName): number => records.get(table)?.length ?? 0;
+
+function missingPhotos(records: BoardRecords, files: readonly string[]): number {
+  const held = new Set(files);
+  return (records.get('photos') as readonly Photo[]).filter((photo) => !held.has(photo.localUri)).length;
+}
+
+/** "Back up now" and "Restore from backup". One runs at a time. */
+export class Backup {
+  state: BackupState | null = null;
+  private running: { cancelled: boolean } | null = null;
+  private chosen: { file: PickedFile; backup: OpenBackup } | null = null;
+
+  constructor(private readonly board: Board) {
+    makeObservable<Backup, 'show'>(this, { state: observableRef, show: action });
+  }
+
+  get lastBackupAt(): number | null {
+    return upkeepOf(this.board).lastBackupAt;
+  }
+
+  backUp(): Promise<void> {
+    const { board } = this;
+    return this.run('saving', async (step) => {
+      await step(0);
+      const createdAt = board.clock.now();
+      const records = await this.familyRecords();
+      const readPhoto = async (name: string): Promise<Uint8Array | null> =>
+        (await board.capability('photos')).read(name);
+      let missing = 0;
+      const files = await board.capability('files');
+      const saved = await files.save(say.fileName(board.clock.today), 'application/zip', async (write) => {
+        const manifest = await writeBackup({ records, createdAt, readPhoto, write, step });
+        missing = missingPhotos(records, manifest.photoFiles);
+      });
+      if (saved === 'cancelled') return null;
+      // The backup is safe even if full storage refuses its date.
+      await board.commit<never>((writes) => writes.put('upkeep', { ...upkeepOf(board), lastBackupAt: createdAt }));
+      board.notices.say(say.saved(board.system.platform === 'web', missing));
+      return null;
+    });
+  }
+
+  /** Asks for a file, checks all of it, and shows what it holds. */
+  choose(): Promise<void> {
+    return this.run('checking', async (step) => {
+      this.release();
+      const file = await (await this.board.capability('files')).pick();
+      if (file === 'cancelled') return null;
+      try {
+        await step(0);
+        const backup = await openBackup(file, step);
+        const preview = await this.previewOf(backup);
+        await step(1);
+        this.chosen = { file, backup };
+        return { step: 'preview', preview };
+      } catch (error) {
+        await file.release();
+        throw error;
+      }
+    });
+  }
+
+  /** Replaces the board with the previewed backup. The photo files go first, and then every record in one batch. */
+  async restore(): Promise<void> {
+    const { board } = this;
+    if (!this.chosen || !(await board.get(Lock).allow()) || !this.chosen || this.running) return;
+    const { file, backup } = this.chosen;
+    this.chosen = null;
+    await this.run('restoring', async (step) => {
+      await step(0);
+      const copies = new PhotoCopies(await board.capability('photos'), backup);
+      let restored = false;
+      try {
+        const records = new Map(backup.records).set('photos', await copies.make(step));
+        await step(1);
+        const deed = { name: say.earlierBoard, table: 'settings', message: say.restored, wholeBoard: true } as const;
+        const outcome = await board.get(Bin).undoable<never>(deed, (writes) => replaceRecords(board, records, writes));
+        restored = outcome.ok;
+        if (outcome.ok && outcome.changes.length === 0) board.notices.say(say.alreadyEqual);
+      } finally {
+        if (!restored) await copies.remove();
+      }
+      return null;
+    });
+    await file.release();
+  }
+
+  /** Stops the work, or closes the preview or the message. */
+  cancel(): void {
+    if (this.running) this.running.cancelled = true;
+    this.release();
+    this.show(null);
+  }
+
+  /** "6 January 2027" and the time, for an instant. */
+  words(instant: number): { date: string; time: string } {
+    const { wording } = this.board.preferences;
+    const { date, time } = wallClockAt(instant, this.board.clock.zone);
+    return { date: wording.date(date, 'dated'), time: wording.time(time) };
+  }
+
+  private async run(work: Work, job: (step: Step) => Promise<BackupState | null>): Promise<void> {
+    if (this.running) return;
+    const running = (this.running = { cancelled: false });
+    let shown = -1;
+    const step: Step = async (share) => {
+      if (running.cancelled) throw new Cancelled();
+      const percent = Math.floor(share * 100);
+      if (percent !== shown) this.show({ step: 'working', work, percent: (shown = percent) });
+    };
+    try {
+      this.show(await this.board.presence.during(() => job(step)));
+    } catch (error) {
+      const fault = error instanceof BackupError ? error.fault : 'device';
+      if (fault === 'device' && !running.cancelled) console.warn(`Backup failed while ${work}`, error);
+      this.show(running.cancelled ? null : { step: 'failed', work, fault });
+    } finally {
+      this.running = null;
+    }
+  }
+
+  /** Read inside the writer, so that no change lands between two tables. */
+  private async familyRecords(): Promise<BoardRecords> {
+    const records = new Map<TableName, readonly AnyRecord[]>();
+    await this.board.data.commit(async () => {
+      for (const table of FAMILY_TABLES) records.set(table, await recordsOf(this.board, table));
+    });
+    return records;
+  }
+
+  private async previewOf({ createdAt, records, photoFiles }: OpenBackup): Promise<Preview> {
+    const current = await this.familyRecords();
+    return {
+      createdAt,
+      counts: FAMILY_TABLES.map((table) => ({
+        table,
+        backup: countOf(records, table),
+        board: countOf(current, table),
+      })),
+      missingPhotos: missingPhotos(records, photoFiles),
+    };
+  }
+
+  private release(): void {
+    void this.chosen?.file.release();
+    this.chosen = null;
+  }
+
+  private show(state: BackupState | null): void {
+    this.state = state;
+  }
+}

@@ -1,0 +1,66 @@
+import type { Photos } from '../../device/photos/types';
+import { newId } from '../../domain/ids';
+import { photoFiles, type Photo } from '../../domain/records/photos';
+import type { BoardRecords, Step } from '../../formats/backup/format';
+import type { OpenBackup } from '../../formats/backup/read';
+import type { Board, Writes } from '../board';
+import { recordsOf } from './reading';
+
+/** Part of a plan: makes each of these tables hold these records and no others. */
+export async function replaceRecords(board: Board, records: BoardRecords, writes: Writes): Promise<void> {
+  for (const [table, wanted] of records) {
+    const ids = new Set(wanted.map((record) => record.id));
+    for (const { id } of await recordsOf(board, table)) if (!ids.has(id)) writes.remove(table, id);
+    for (const record of wanted) writes.put(table, record);
+  }
+}
+
+const sameBytes = (a: Uint8Array, b: Uint8Array): boolean =>
+  a.length === b.length && a.every((byte, index) => byte === b[index]);
+
+/** Stores a backup's photo files beside the board's own, which stay as they are for Undo. */
+export class PhotoCopies {
+  private readonly written: string[] = [];
+
+  constructor(
+    private readonly storage: Photos,
+    private readonly backup: OpenBackup,
+  ) {}
+
+  /** Answers the backup's photos, renamed where a different file already had the name. */
+  async make(step: Step): Promise<Photo[]> {
+    const photos = this.backup.records.get('photos') as readonly Photo[];
+    const names = new Map<string, string>();
+    const placed: Photo[] = [];
+    for (const photo of photos) {
+      await step(placed.length / photos.length);
+      const localUri = names.get(photo.localUri) ?? (await this.place(photo));
+      names.set(photo.localUri, localUri);
+      placed.push({ ...photo, localUri });
+    }
+    return placed;
+  }
+
+  /** After a restore that did not happen. The photo sweep takes whatever this misses. */
+  async remove(): Promise<void> {
+    for (const name of this.written) await this.storage.remove(name).catch(() => {});
+  }
+
+  private async place(photo: Photo): Promise<string> {
+    const files = await Promise.all(
+      photoFiles(photo).map(async (name) => ({
+        wanted: await this.backup.readPhoto(name),
+        present: await this.storage.read(name),
+      })),
+    );
+    const clash = files.some(({ wanted, present }) => wanted && present && !sameBytes(wanted, present));
+    const localUri = clash ? photo.localUri.replace(/^\w+/, newId()) : photo.localUri;
+    for (const [index, name] of photoFiles({ ...photo, localUri }).entries()) {
+      const { wanted, present } = files[index] ?? {};
+      if (!wanted || (present && !clash)) continue;
+      this.written.push(name);
+      await this.storage.write(name, wanted);
+    }
+    return localUri;
+  }
+}

@@ -1,0 +1,97 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useStore } from '../../board/context';
+import { Backup, type Preview } from '../../board/safety/backup';
+import { backupWords as say } from '../../i18n/en/backup';
+import { words } from '../../i18n/en/common';
+import { Column, Row } from '../../ui/Box';
+import { Button } from '../../ui/Button';
+import { Dialog } from '../../ui/Dialog';
+import { Progress } from '../../ui/Progress';
+import { Problem, Text } from '../../ui/Text';
+import { themedStyles } from '../../ui/theme';
+
+function Contents({ preview }: { preview: Preview }): ReactNode {
+  const styles = useStyles();
+  const { date, time } = useStore(Backup).words(preview.createdAt);
+  const rows = Object.entries(say.things).flatMap(([table, name]) => {
+    const counts = preview.counts.find((entry) => entry.table === table);
+    return counts && (counts.backup + counts.board > 0 || table === 'events') ? [{ ...counts, name }] : [];
+  });
+  return (
+    <>
+      <Text size="label">{say.made(date, time)}</Text>
+      <Column gap="half" style={styles.table}>
+        <Row gap="half" aria-hidden style={styles.heads}>
+          {[say.onBoard, say.inBackup].map((head) => (
+            <Text key={head} size="caption" tone="muted" weight="medium" style={styles.number}>
+              {head}
+            </Text>
+          ))}
+        </Row>
+        {rows.map(({ name, backup, board }) => (
+          <Row key={name} gap="half" accessible role="group" aria-label={say.comparison(name, backup, board)}>
+            <Text size="label" grow>
+              {name}
+            </Text>
+            <Text size="label" tone="muted" style={styles.number}>
+              {board}
+            </Text>
+            <Text size="label" weight="bold" style={styles.number}>
+              {backup}
+            </Text>
+          </Row>
+        ))}
+      </Column>
+      <Problem>{preview.missingPhotos > 0 ? say.unavailable(preview.missingPhotos) : null}</Problem>
+      <Text size="caption" tone="muted">
+        {say.previewDetail}
+      </Text>
+    </>
+  );
+}
+
+/** Whatever a backup or a restore has to show: its progress, its preview, or why it stopped. */
+export const BackupDialog = observer(function BackupDialog(): ReactNode {
+  const backup = useStore(Backup);
+  const { state } = backup;
+  if (!state) return null;
+  const close = (): void => backup.cancel();
+  const cancel = <Button grow label={state.step === 'failed' ? words.close : words.cancel} onPress={close} />;
+
+  if (state.step === 'working') {
+    return (
+      <Dialog key="working" title={say.working[state.work]} onClose={close} actions={cancel}>
+        <Progress label={say.working[state.work]} value={state.percent / 100} />
+        <Text size="label" tone="muted">
+          {say.percent(state.percent)}
+        </Text>
+      </Dialog>
+    );
+  }
+  if (state.step === 'failed') {
+    const saving = state.work === 'saving';
+    return (
+      <Dialog key="failed" title={saving ? say.notSavedTitle : say.notRestoredTitle} onClose={close} actions={cancel}>
+        <Problem>{saving && state.fault === 'tooLarge' ? say.boardTooLarge : say.faults[state.fault]}</Problem>
+      </Dialog>
+    );
+  }
+  const actions = (
+    <>
+      {cancel}
+      <Button grow kind="primary" label={say.restore} onPress={() => backup.restore()} />
+    </>
+  );
+  return (
+    <Dialog key="preview" title={say.previewTitle} onClose={close} actions={actions}>
+      <Contents preview={state.preview} />
+    </Dialog>
+  );
+});
+
+const useStyles = themedStyles(({ colors, dp, fonts, gap }) => ({
+  table: { padding: gap, borderRadius: dp(18), backgroundColor: colors.background },
+  heads: { justifyContent: 'flex-end' },
+  number: { minWidth: fonts.label.fontSize * 3.6, textAlign: 'right' },
+}));
