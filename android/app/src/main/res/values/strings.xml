@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Fridge Display</string>
+</resources>
