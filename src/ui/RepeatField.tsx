@@ -1,5 +1,6 @@
 import RepeatIcon from 'lucide-react-native/icons/repeat';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { parseRule, type Frequency } from '../domain/calendar/rule';
 import type { CivilDate } from '../domain/dates';
 import { newRepeat, repeatOf, ruleFor, type Repeat } from '../domain/events/repeats';
@@ -74,20 +75,26 @@ function RepeatDialog(props: RepeatFieldProps & { onClose: () => void }): ReactN
       <Text size="label" weight="bold" tone="blue" center aria-live="polite" style={styles.sentence}>
         {describeRule(chosen, start, wording)}
       </Text>
-      {repeat ? (
-        <Columns>
-          <RepeatDays repeat={repeat} start={start} onChange={change} />
-          <RepeatEnding repeat={repeat} start={start} onChange={change} />
-        </Columns>
-      ) : (
-        <Text size="label" tone="muted">
-          {say.imported}
-        </Text>
-      )}
+      <View style={styles.parts}>
+        {repeat ? (
+          <Columns>
+            <RepeatDays repeat={repeat} start={start} onChange={change} />
+            <RepeatEnding repeat={repeat} start={start} onChange={change} />
+          </Columns>
+        ) : (
+          <Text size="label" tone="muted">
+            {say.imported}
+          </Text>
+        )}
+      </View>
     </Dialog>
   );
 }
 
-const useStyles = themedStyles(({ colors, dp, gap }) => ({
+const useStyles = themedStyles(({ colors, dp, fonts, gap, phone, portrait, target }) => ({
+  // Room for the tallest choice, so that the buttons stay under the finger.
+  parts: {
+    minHeight: (portrait || phone ? 5 : 3) * (target + gap) + (portrait || phone ? 3 : 1) * fonts.label.lineHeight,
+  },
   sentence: { padding: gap, borderRadius: dp(18), overflow: 'hidden', backgroundColor: colors.hues.blue.tint },
 }));

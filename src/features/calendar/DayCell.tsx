@@ -92,6 +92,6 @@ const useStyles = themedStyles(({ colors, dp, fonts }) => {
     },
     dots: { flexDirection: 'row', gap: dp(3), height: dot },
     dot: { width: dot, height: dot, borderRadius: dot },
-    several: { width: dot * 2 },
+    several: { width: dot * 1.6 },
   };
 });

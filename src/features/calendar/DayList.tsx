@@ -102,13 +102,14 @@ const FREE_TO_MOVE = { disabled: true };
 /** A day's events, to open or delete. It fills the height that it is given. */
 export function DayList({ day, occurrences, large, filtered, onOpen }: DayListProps): ReactNode {
   const { today } = useLocale();
+  const { phone } = useTheme();
   const styles = useStyles();
   const [askToDelete, dialog] = useDeleteEvent();
   const renderRow = useCallback(
     ({ item }: { item: Occurrence }) => (
-      <EventRow one={item} day={day} large={large} onOpen={onOpen} onDelete={askToDelete} />
+      <EventRow one={item} day={day} large={large && !phone} onOpen={onOpen} onDelete={askToDelete} />
     ),
-    [day, large, onOpen, askToDelete],
+    [day, large, phone, onOpen, askToDelete],
   );
   const nothing = filtered ? say.nothingFor : day === today ? agendaWords.noEvents : say.nothing;
   return (

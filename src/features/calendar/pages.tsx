@@ -76,13 +76,14 @@ const EventCard = observer(function EventCard({
     >
       <View style={styles.cardTop}>
         <Text size="caption" weight="bold" tone={color} lines={1} style={styles.shrink}>
-          {entry.age || entry.start}
+          {entry.start}
         </Text>
         {badges}
       </View>
       <Text size={portrait ? 'caption' : 'label'} weight="medium" lines={2}>
         {title}
       </Text>
+      {entry.age !== '' && <Text size="caption">{entry.age}</Text>}
     </Press>
   );
 });

@@ -35,6 +35,7 @@ export function useDeleteEvent(onDeleted?: () => void): [ask: (opened: Opened) =
 
   const dialog = asking && (
     <ScopeDialog
+      danger
       title={say.confirmDelete(asking.event.title)}
       opened={asking}
       scopes={deleteScopes(asking)}

@@ -34,7 +34,7 @@ export function useDayFit(room: TileSize): Fit & { free: boolean } {
   return { ...fitDay(useTheme(), room, day, today), free: day.today.length === 0 };
 }
 
-function EventLine({ line: { entry, style, over }, width }: { line: Line; width: number }): ReactNode {
+function EventLine({ line: { entry, style, over, lines, spare }, air }: { line: Line; air: number }): ReactNode {
   const theme = useTheme();
   const styles = useStyles();
   const party = celebrates(entry, useLocale().today);
@@ -56,9 +56,8 @@ function EventLine({ line: { entry, style, over }, width }: { line: Line; width:
       {style.stacked ? (party ? say.happyBirthday : entry.when) : entry.start}
     </Text>
   );
-  const spare =
-    width - size.mark - size.time - widthOf(`${title}${entry.age}`, fonts[style.size].fontSize) - badge * others.length;
-  const detail = !over && (style.stacked || spare > fonts.label.fontSize * 7) && entry.detail !== '' && (
+  const roomy = spare > fonts.label.fontSize * 6;
+  const detail = !over && (style.stacked || roomy) && entry.detail !== '' && (
     <Text size={small} tone="muted" lines={1} grow>
       {entry.detail}
     </Text>
@@ -69,7 +68,7 @@ function EventLine({ line: { entry, style, over }, width }: { line: Line; width:
         size={style.size}
         weight={over ? 'regular' : 'medium'}
         tone={over ? 'muted' : 'text'}
-        lines={style.lines}
+        lines={lines}
         style={styles.shrink}
       >
         {title}
@@ -83,8 +82,8 @@ function EventLine({ line: { entry, style, over }, width }: { line: Line; width:
   );
   const band = party && [styles.band, { paddingVertical: size.band, backgroundColor: theme.colors.hues[color].tint }];
   return (
-    <View style={[styles.line, { marginBottom: size.gap }, band]}>
-      {party && <Confetti />}
+    <View style={[styles.line, { marginTop: air, marginBottom: size.gap }, band]}>
+      {party && roomy && entry.detail === '' && <Confetti />}
       {over ? (
         <View style={[styles.tick, { width: size.mark }]}>
           <Icon icon={Check} tone="muted" size={fonts.label.fontSize} />
@@ -103,7 +102,7 @@ function EventLine({ line: { entry, style, over }, width }: { line: Line; width:
         </View>
       ) : (
         <>
-          {when}
+          {!party && when}
           {name}
           {badges}
           {detail}
@@ -113,10 +112,10 @@ function EventLine({ line: { entry, style, over }, width }: { line: Line; width:
   );
 }
 
-export function DayLines({ fit, width }: { fit: Fit & { free: boolean }; width: number }): ReactNode {
+export function DayLines({ fit }: { fit: Fit & { free: boolean } }): ReactNode {
   const styles = useStyles();
   const lines = (list: readonly Line[]): ReactNode =>
-    list.map((line) => <EventLine key={line.entry.key} line={line} width={width} />);
+    list.map((line) => <EventLine key={line.entry.key} line={line} air={fit.air} />);
   return (
     <>
       {fit.free && (
@@ -126,7 +125,7 @@ export function DayLines({ fit, width }: { fit: Fit & { free: boolean }; width: 
       )}
       {lines(fit.today)}
       {fit.tomorrow.length > 0 && (
-        <View style={[styles.meta, styles.free]}>
+        <View style={[styles.meta, styles.free, { marginTop: fit.air }]}>
           <Text size="label" weight="bold" tone="accent">
             {words.tomorrow}
           </Text>

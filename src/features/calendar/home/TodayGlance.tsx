@@ -12,7 +12,7 @@ export const TodayGlance = observer(function TodayGlance({ large }: { large: boo
   if (!large && fit.free && fit.tomorrow.length === 0) return null;
   return (
     <View>
-      <DayLines fit={fit} width={room.width} />
+      <DayLines fit={{ ...fit, air: 0 }} />
     </View>
   );
 });

@@ -65,7 +65,7 @@ export const TodayTile = observer(function TodayTile(size: TileSize): ReactNode 
             </Text>
           </View>
         ) : (
-          <DayLines fit={fit} width={room.width} />
+          <DayLines fit={fit} />
         )}
       </Tile>
       {invites && (

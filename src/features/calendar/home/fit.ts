@@ -1,25 +1,30 @@
 import type { Theme } from '../../../ui/theme';
 import type { TileSize } from '../../../ui/Tile';
 import type { Entry } from '../entry';
+import { unmarked } from '../marks';
 
 export interface RowStyle {
   readonly size: 'hero' | 'title' | 'body';
   /** The time and details have a line of their own, over the title. */
   readonly stacked: boolean;
-  /** The most lines that a title may take. */
-  readonly lines: number;
 }
 
 export interface Line {
   readonly entry: Entry;
   readonly style: RowStyle;
   readonly over: boolean;
+  /** How many lines its title is given. */
+  readonly lines: number;
+  /** The width that its title leaves free. */
+  readonly spare: number;
 }
 
 export interface Fit {
   readonly today: readonly Line[];
   readonly tomorrow: readonly Line[];
   readonly hidden: number;
+  /** Spare height, shared out above each row. */
+  readonly air: number;
 }
 
 export interface Day {
@@ -29,12 +34,12 @@ export interface Day {
 }
 
 /** A letter is about this share of the font size wide. Guessing lets Home draw once, without measuring. */
-const LETTER = 0.54;
-const COMPACT: RowStyle = { size: 'body', stacked: false, lines: 1 };
+const LETTER = 0.52;
+const COMPACT: RowStyle = { size: 'body', stacked: false };
 /** Largest first. */
 const STYLES: readonly RowStyle[] = (['hero', 'title', 'body'] as const).flatMap((size) => [
-  { size, stacked: true, lines: 2 },
-  { size, stacked: false, lines: 2 },
+  { size, stacked: true },
+  { size, stacked: false },
 ]);
 
 export const widthOf = (text: string, fontSize: number): number => text.length * fontSize * LETTER;
@@ -61,41 +66,48 @@ export function fitDay(theme: Theme, room: TileSize, { today, isOver, tomorrow }
   const { fonts, gap, half } = theme;
   const ahead = today.filter((entry) => !isOver(entry));
 
-  /** `whole` makes a row that would cut its title too tall to fit. */
-  function heightOf({ entry, style }: Line, whole: boolean): number {
-    const size = measuresOf(theme, style);
-    const font = fonts[style.size];
-    const band = celebrates(entry, date) ? size.band * 2 : 0;
-    const width = room.width - size.mark - gap - (style.stacked ? 0 : size.time + gap * 2);
-    const lines = Math.ceil(widthOf(`${entry.one.event.title} ${entry.age}`.trim(), font.fontSize) / width) || 1;
-    if (whole && style.size !== 'body' && lines > (style.stacked ? style.lines : 1)) return Infinity;
-    const small = style.stacked ? fonts[smallSize(style)].lineHeight : 0;
-    return Math.min(lines, style.lines) * font.lineHeight + small + band + size.gap;
+  function lineOf(entry: Entry, style: RowStyle, over: boolean): Line {
+    const { mark, time } = measuresOf(theme, style);
+    const badges = Math.min(unmarked(entry).length, 3) * fonts.label.lineHeight;
+    const beside = style.stacked ? 0 : badges + (celebrates(entry, date) ? 0 : time + gap);
+    const width = room.width - mark - gap - beside;
+    const wanted = widthOf(entry.one.event.title, fonts[style.size].fontSize) + widthOf(entry.age, fonts.body.fontSize);
+    const lines = style.stacked && wanted > width ? 2 : 1;
+    return { entry, style, over, lines, spare: width * lines - wanted };
   }
 
-  function fits({ today: first, tomorrow: second, hidden }: Fit, whole: boolean): boolean {
-    const rows = [...first, ...second].reduce((sum, line) => sum + heightOf(line, whole), 0);
+  function heightOf({ entry, style, lines }: Line): number {
+    const size = measuresOf(theme, style);
+    const small = style.stacked ? fonts[smallSize(style)].lineHeight : 0;
+    return lines * fonts[style.size].lineHeight + small + size.gap + (celebrates(entry, date) ? size.band * 2 : 0);
+  }
+
+  /** Null if the rows are too tall, or a title would be cut that a smaller size may show whole. */
+  function laidOut(style: RowStyle, shown: readonly Entry[], next: readonly Entry[]): Fit | null {
+    const first = shown.map((entry) => lineOf(entry, isOver(entry) ? COMPACT : style, isOver(entry)));
+    const second = next.map((entry) => lineOf(entry, ahead.length > 0 ? COMPACT : style, false));
+    const rows = [...first, ...second];
+    if (rows.some((line) => line.spare < 0 && line.style.size !== 'body')) return null;
+    const hidden = today.length + tomorrow.length - rows.length;
     const noEvents = today.length === 0 ? fonts.body.lineHeight + half : 0;
     const heading = second.length > 0 ? fonts.label.lineHeight + half : 0;
-    return rows + noEvents + heading + (hidden > 0 ? fonts.caption.lineHeight : -half) <= room.height;
+    const more = hidden > 0 ? fonts.caption.lineHeight : -half;
+    const left = room.height - noEvents - heading - more - rows.reduce((sum, line) => sum + heightOf(line), 0);
+    const air = Math.min(gap, Math.floor(left / (rows.length + 2)));
+    return left < 0 ? null : { today: first, tomorrow: second, hidden, air };
   }
-
-  const laidOut = (style: RowStyle, shown: readonly Entry[], next: readonly Entry[]): Fit => ({
-    today: shown.map((entry) => ({ entry, over: isOver(entry), style: isOver(entry) ? COMPACT : style })),
-    tomorrow: next.map((entry) => ({ entry, over: false, style: ahead.length > 0 ? COMPACT : style })),
-    hidden: today.length + tomorrow.length - shown.length - next.length,
-  });
 
   const most = Math.floor(room.height / fonts.body.lineHeight);
-  for (const style of today.length + tomorrow.length <= most ? [...STYLES, COMPACT] : []) {
+  for (const style of today.length + tomorrow.length <= most ? STYLES : []) {
     const fit = laidOut(style, today, tomorrow);
-    if (fits(fit, true)) return fit;
+    if (fit) return fit;
   }
   const byClaim = [...ahead, ...tomorrow, ...today.filter(isOver).reverse()];
-  for (let count = Math.min(most, byClaim.length); ; count--) {
-    const kept = new Set(byClaim.slice(0, Math.max(0, count)));
+  for (let count = Math.min(most, byClaim.length); count > 0; count--) {
+    const kept = new Set(byClaim.slice(0, count));
     const keep = (entries: readonly Entry[]): Entry[] => entries.filter((entry) => kept.has(entry));
     const fit = laidOut(COMPACT, keep(today), keep(tomorrow));
-    if (count <= 0 || fits(fit, false)) return fit;
+    if (fit) return fit;
   }
+  return { today: [], tomorrow: [], hidden: byClaim.length, air: 0 };
 }
