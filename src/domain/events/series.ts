@@ -180,7 +180,13 @@ export function edited(opened: Opened, { changes, scope, detached, zone, newId }
   }
   if (scope === 'one') {
     const draft = tidied({ ...draftOf(event, date, zone), ...changes, rrule: null });
-    const alone = { skippedDates: [], extraDates: [], skipsHolidays: false, zone: draft.allDay ? null : event.zone };
+    const alone = {
+      skippedDates: [],
+      extraDates: [],
+      skipsHolidays: false,
+      pinned: changes.pinned ?? false,
+      zone: draft.allDay ? null : event.zone,
+    };
     return [skipping(opened), { ...event, ...draft, ...alone, id: newId, seriesId: event.id }];
   }
   const [earlier, later] = split(opened);

@@ -28,17 +28,24 @@ export const DayCell = memo(function DayCell({ day, chosen, outside, named, dots
   const { date, occurrences } = day;
   const holiday = occurrences.some(({ event }) => event.schoolHoliday);
   const isToday = date === today;
+  const weekday = named && wording.weekday(weekdayOf(date), 'shortWeekday');
+  const label = [
+    weekday && `${weekday} ${partsOf(date).day}`,
+    say.day(wording.date(date, 'full'), occurrences.length),
+    holiday && say.schoolHoliday,
+    chosen && say.chosen,
+  ];
   return (
     <Press
-      label={say.day(wording.date(date, 'full'), occurrences.length) + (holiday ? `, ${say.schoolHoliday}` : '')}
+      label={label.filter(Boolean).join(', ')}
       aria-current={isToday ? 'date' : undefined}
-      accessibilityState={{ selected: chosen }}
+
       onPress={() => onPress(date)}
       style={[styles.cell, !outside && styles.inside, holiday && styles.holiday, chosen && styles.chosen]}
     >
       {named && (
         <Text size="caption" weight="medium" tone={isToday ? 'accent' : 'muted'} lines={1}>
-          {wording.weekday(weekdayOf(date), 'shortWeekday')}
+          {weekday}
         </Text>
       )}
       <Text

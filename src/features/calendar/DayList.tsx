@@ -17,10 +17,12 @@ import { Column, Row } from '../../ui/Box';
 import { Button } from '../../ui/Button';
 import { Empty } from '../../ui/Empty';
 import { useLocale } from '../../ui/locale';
+import { namedByContent } from '../../ui/namedByContent';
 import { Press } from '../../ui/Press';
 import { Text } from '../../ui/Text';
 import { themedStyles, useTheme } from '../../ui/theme';
 import { entryOf, keyOf, spoken } from './entry';
+import { IN_ORDER } from './listProps';
 import { Badges, Mark, unmarked } from './marks';
 import { SwipeRow } from './SwipeRow';
 import { useDeleteEvent } from './useDeleteEvent';
@@ -50,6 +52,7 @@ const EventRow = observer(function EventRow({ one, day, large, onOpen, onDelete 
             label={over ? `${spoken(entry)}, ${agendaWords.finished}` : spoken(entry)}
             onPress={() => swiping() || onOpen(one)}
             style={styles.event}
+            {...namedByContent}
           >
             <Mark entry={entry} size={Math.max(32, dp(large ? 56 : 44))} />
             <Column gap="none" grow>
@@ -97,8 +100,6 @@ interface DayListProps extends Pick<RowProps, 'day' | 'large' | 'onOpen'> {
   filtered: boolean;
 }
 
-const FREE_TO_MOVE = { disabled: true };
-
 /** A day's events, to open or delete. It fills the height that it is given. */
 export function DayList({ day, occurrences, large, filtered, onOpen }: DayListProps): ReactNode {
   const { today } = useLocale();
@@ -115,13 +116,7 @@ export function DayList({ day, occurrences, large, filtered, onOpen }: DayListPr
   return (
     <Column grow>
       {occurrences.length > 0 ? (
-        <FlashList
-          data={occurrences}
-          renderItem={renderRow}
-          keyExtractor={keyOf}
-          drawDistance={80}
-          maintainVisibleContentPosition={FREE_TO_MOVE}
-        />
+        <FlashList data={occurrences} renderItem={renderRow} {...IN_ORDER} drawDistance={80} />
       ) : large ? (
         <Empty icon={Coffee} title={nothing} hint={say.nothingHint} />
       ) : (

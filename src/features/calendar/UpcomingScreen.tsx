@@ -18,12 +18,14 @@ import { Button } from '../../ui/Button';
 import { Empty } from '../../ui/Empty';
 import { Icon } from '../../ui/Icon';
 import { useLocale } from '../../ui/locale';
+import { namedByContent } from '../../ui/namedByContent';
 import { useGo } from '../../ui/navigation';
 import { Press } from '../../ui/Press';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { themedStyles, useTheme } from '../../ui/theme';
-import { entryOf, keyOf } from './entry';
+import { entryOf } from './entry';
+import { IN_ORDER } from './listProps';
 import { Badges, Mark, unmarked } from './marks';
 
 const UpcomingRow = observer(function UpcomingRow({ one }: { one: Occurrence }): ReactNode {
@@ -46,6 +48,7 @@ const UpcomingRow = observer(function UpcomingRow({ one }: { one: Occurrence }):
       label={[event.title, about, count, ...entry.people.map(({ name }) => name)].join(', ')}
       onPress={() => go.to('EventEditor', { id: event.id, occurrence: one.seriesDate })}
       style={styles.row}
+      {...namedByContent}
     >
       <Mark entry={entry} size={Math.max(32, dp(52))} />
       <Column gap="none" grow>
@@ -73,7 +76,6 @@ const UpcomingRow = observer(function UpcomingRow({ one }: { one: Occurrence }):
 });
 
 const renderRow = ({ item }: { item: Occurrence }): ReactElement => <UpcomingRow one={item} />;
-const FREE_TO_MOVE = { disabled: true };
 
 export const UpcomingScreen = observer(function UpcomingScreen(): ReactNode {
   const { upcoming } = useStore(Agenda);
@@ -84,13 +86,7 @@ export const UpcomingScreen = observer(function UpcomingScreen(): ReactNode {
       actions={<Button kind="primary" icon={Plus} label={say.addEvent} onPress={() => go.to('EventEditor')} />}
     >
       {upcoming.length > 0 ? (
-        <FlashList
-          data={upcoming}
-          renderItem={renderRow}
-          keyExtractor={keyOf}
-          drawDistance={120}
-          maintainVisibleContentPosition={FREE_TO_MOVE}
-        />
+        <FlashList data={upcoming} renderItem={renderRow} {...IN_ORDER} drawDistance={120} />
       ) : (
         <Empty icon={Hourglass} title={say.nothingUpcoming} hint={say.upcomingHint}>
           <Button

@@ -4,7 +4,7 @@ import { aBirthday, aFamily, aLesson } from '../../../test/family';
 import { anEvent } from '../../../test/records';
 
 const day = (date) =>
-  control('button', new RegExp(` ${date} \\d{4}, `)).props.accessibilityLabel.replace(/.*\d{4}, /, '');
+  control('button', new RegExp(` ${date} \\d{4}, `)).props.accessibilityLabel.match(/\w+ events?/)[0];
 const rows = (name) => screen.getAllByRole('button', { name }).map(({ props }) => props.accessibilityLabel);
 
 async function openView(view, events, options = {}) {

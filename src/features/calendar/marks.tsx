@@ -15,7 +15,7 @@ export function Mark({ entry: { one, people }, size }: { entry: Entry; size: num
   const { color, kind, schoolHoliday } = one.event;
   const { solid, tint } = useTheme().colors.hues[color];
   if (kind === 'birthday') return <IconDisc solid icon={Cake} color={color} size={size} />;
-  if (people[0] && people.length === 1) return <PersonBadge person={people[0]} size={size} />;
+  if (people.length === 1) return <Badges people={people} size={size} />;
   if (people.length > 1 || schoolHoliday)
     return <IconDisc icon={schoolHoliday ? Sun : Users} color={color} size={size} />;
   const dot = Math.round(size * 0.18) * 2;
@@ -42,7 +42,7 @@ export function Badges({
   const shown = people.length > most ? people.slice(0, most - 1) : people;
   return (
     people.length > 0 && (
-      <View style={styles.badges}>
+      <View role="img" aria-label={people.map(({ name }) => name).join(', ')} style={styles.badges}>
         {shown.map((person) => (
           <PersonBadge key={person.id} person={person} size={size} />
         ))}

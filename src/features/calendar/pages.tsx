@@ -8,6 +8,7 @@ import { monthGrid, startOfMonth, startOfWeek, weekdayOf, type CivilDate } from 
 import { calendarWords as say } from '../../i18n/en/calendar';
 import { words } from '../../i18n/en/common';
 import { useLocale } from '../../ui/locale';
+import { namedByContent } from '../../ui/namedByContent';
 import { Press } from '../../ui/Press';
 import { Text } from '../../ui/Text';
 import { themedStyles, useTheme } from '../../ui/theme';
@@ -73,6 +74,7 @@ const EventCard = observer(function EventCard({
       label={spoken(entry)}
       onPress={() => onOpen(one)}
       style={[styles.card, { backgroundColor: colors.hues[color].tint }]}
+      {...namedByContent}
     >
       <View style={styles.cardTop}>
         <Text size="caption" weight="bold" tone={color} lines={1} style={styles.shrink}>

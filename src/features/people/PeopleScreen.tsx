@@ -50,8 +50,8 @@ export const PeopleScreen = observer(function PeopleScreen(): ReactNode {
         <Card>
           {all.map((person, index) => (
             <Row key={person.id} gap="half">
+              <PersonBadge person={person} size={target} />
               <Press label={words.editThing(person.name)} onPress={() => setEditing(person.id)} style={styles.person}>
-                <PersonBadge person={person} size={target} />
                 <Text weight="medium" lines={2} style={styles.name}>
                   {person.name}
                 </Text>
@@ -80,7 +80,7 @@ export const PeopleScreen = observer(function PeopleScreen(): ReactNode {
   );
 });
 
-const useStyles = themedStyles(({ gap }) => ({
-  person: { flex: 1, flexDirection: 'row', alignItems: 'center', gap },
+const useStyles = themedStyles(({ gap, half }) => ({
+  person: { flex: 1, flexDirection: 'row', alignItems: 'center', gap, paddingLeft: half },
   name: { flexShrink: 1 },
 }));

@@ -8,6 +8,7 @@ export const calendarWords = {
   backToToday: 'Back to today',
   addEvent: 'Add event',
   day: (date: string, events: number): string => `${date}, ${events === 0 ? 'no events' : count(events, 'event')}`,
+  chosen: 'selected',
   moreOn: (more: string, date: string): string => `${more} on ${date}`,
   nothing: 'Nothing planned',
   nothingFor: 'Nothing planned for them',

@@ -1,5 +1,6 @@
 import Cake from 'lucide-react-native/icons/cake';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { Events } from '../../../board/calendar/events';
@@ -24,9 +25,8 @@ import { Choice } from '../../../ui/Choice';
 import { ColorPicker } from '../../../ui/ColorPicker';
 import { useLocale } from '../../../ui/locale';
 import { useGo, type ScreenProps } from '../../../ui/navigation';
-import { LinkRow } from '../../../ui/rows';
 import { Columns, Screen } from '../../../ui/Screen';
-import { Problem } from '../../../ui/Text';
+import { Problem, Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
 import { useTheme } from '../../../ui/theme';
 import { useOnce } from '../../../ui/useOnce';
@@ -149,7 +149,10 @@ export function EventEditor({ params }: ScreenProps<'EventEditor'>): ReactNode {
             <OptionFields {...fields} />
           ) : (
             <Card>
-              <LinkRow label={say.more} detail={say.moreDetail[kind]} onPress={() => setMore(true)} />
+              <Button icon={ChevronDown} label={say.more} onPress={() => setMore(true)} />
+              <Text size="caption" tone="muted" center>
+                {say.moreDetail[kind]}
+              </Text>
             </Card>
           )}
           {!twoColumns && details}
