@@ -30,8 +30,18 @@ export function startSafetyEffects(board: Board): void {
     await board.data.commit((writes) => board.get(RecentlyDeleted).age(writes));
   }
 
-  // Nobody asked for these writes, so a failure shows no message. The next one makes up for it.
-  const tick = (): void =>
-    void Promise.all([countDown(), age()]).catch((error: unknown) => console.warn('Upkeep failed', error));
+  let busy = false;
+  async function tick(): Promise<void> {
+    if (busy) return;
+    busy = true;
+    try {
+      await countDown();
+      await age();
+    } catch (error) {
+      // Nobody asked for these writes, so a failure shows no message. The next one makes up for it.
+      console.warn('Upkeep failed', error);
+    }
+    busy = false;
+  }
   board.onClose(reaction(() => board.clock.minute, tick));
 }

@@ -6,7 +6,7 @@ import type { Change, Records, TableName } from '../../domain/records/tables';
 import { changesIn, newestFirst, overdue, partIds, partsOf, textOf } from '../../domain/safety/binEntries';
 import { withoutChange } from '../../domain/safety/reversal';
 import { fitting, hasRules, type Full } from '../../domain/safety/room';
-import { oneLine } from '../../domain/text';
+import { firstCharacters, oneLine } from '../../domain/text';
 import { binWords as say } from '../../i18n/en/bin';
 import { NOT_SAVED, type Board, type Outcome, type Writes } from '../board';
 import type { Deed } from './bin';
@@ -25,7 +25,7 @@ type Refusal = Full | { code: 'gone' | 'overtaken' | 'unreadable' };
 /** A stored entry, or the changes of a deed that deleted nothing and so is not listed. */
 type Source = { entry: BinEntry } | { changes: readonly Change[] };
 
-const NAME_LIMIT = 1000;
+const NAME_LIMIT = 120;
 
 export class RecentlyDeleted {
   private readonly seen: SeenTime;
@@ -105,7 +105,7 @@ export class RecentlyDeleted {
     const text = textOf(changes);
     const entry: BinEntry = {
       id: newId(),
-      name: [...oneLine(deed.name)].slice(0, NAME_LIMIT).join(''),
+      name: firstCharacters(oneLine(deed.name), NAME_LIMIT),
       subject: deed.table,
       tables: [...byTable(changes).keys()],
       wholeBoard: deed.wholeBoard ?? false,

@@ -1,7 +1,24 @@
+import { CHORE_LIMITS } from '../chores/drafts';
+import { DISH_LIMITS } from '../dinners/dishes';
+import { PEOPLE_LIMITS } from '../events/people';
+import { IMPORT_LIMITS } from '../exchange/incoming';
+import { MOST_NOTES } from '../notes';
 import type { AnyRecord, Change, Records, TableName } from '../records/tables';
 import { matchKey } from '../text';
+import { MOST_TIMERS } from '../timers';
 
-export type Crowd = 'shopping' | 'todo' | 'keys' | 'photos';
+export type Crowd =
+  | 'shopping'
+  | 'todo'
+  | 'keys'
+  | 'photos'
+  | 'events'
+  | 'calendars'
+  | 'people'
+  | 'notes'
+  | 'timers'
+  | 'chores'
+  | 'dishes';
 export interface Full {
   readonly code: 'full';
   readonly crowd: Crowd;
@@ -20,6 +37,13 @@ const RULES: { readonly [T in TableName]?: Rule<Records[T]> } = {
   listItems: { crowd: (item) => [item.list, 200] },
   shortcutKeys: { crowd: () => ['keys', 48], name: (key) => matchKey(key.label) },
   photos: { crowd: () => ['photos', 2000] },
+  events: { crowd: () => ['events', IMPORT_LIMITS.events] },
+  calendars: { crowd: () => ['calendars', IMPORT_LIMITS.calendars] },
+  people: { crowd: () => ['people', PEOPLE_LIMITS.people], name: (person) => matchKey(person.name) },
+  notes: { crowd: () => ['notes', MOST_NOTES] },
+  timers: { crowd: () => ['timers', MOST_TIMERS] },
+  chores: { crowd: () => ['chores', CHORE_LIMITS.chores] },
+  dishes: { crowd: () => ['dishes', DISH_LIMITS.dishes], name: (dish) => matchKey(dish.name) },
 };
 
 export const hasRules = (table: TableName): boolean => table in RULES;

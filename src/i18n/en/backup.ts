@@ -44,7 +44,7 @@ export const backupWords = {
   earlierBoard: 'The board as it was before the restore',
 
   notSavedTitle: 'The backup was not saved',
-  boardTooLarge: 'This board does not fit in one backup of 2 GB. Remove some photos, then try again.',
+  boardTooLarge: 'This board does not fit in one backup. Remove some photos or imported calendars, then try again.',
   notRestoredTitle: 'Nothing has been changed',
   faults: {
     foreign: 'That file is not a backup of this board. Choose the zip that “Back up now” made.',

@@ -1,16 +1,28 @@
 import type { Crowd, Full } from '../../domain/safety/room';
+import { firstCharacters, isLongerThan } from '../../domain/text';
 import { count } from './common';
 
-const CROWDS: Record<Crowd, (limit: number) => string> = {
-  shopping: (limit) => `Shopping holds at most ${count(limit, 'item')}`,
-  todo: (limit) => `To-Do holds at most ${count(limit, 'item')}`,
-  keys: (limit) => `the keyboard holds at most ${count(limit, 'key')}`,
-  photos: (limit) => `the board holds at most ${count(limit, 'photo')}`,
+const CROWDS: Record<Crowd, readonly [place: string, things: string]> = {
+  shopping: ['Shopping', 'items'],
+  todo: ['To-Do', 'items'],
+  keys: ['the keyboard', 'keys'],
+  photos: ['the board', 'photos'],
+  events: ['the calendar', 'events'],
+  calendars: ['the board', 'imported calendars'],
+  people: ['the board', 'people'],
+  notes: ['the board', 'notes'],
+  timers: ['the board', 'timers'],
+  chores: ['the board', 'chores'],
+  dishes: ['the board', 'dishes'],
 };
 
+function most({ crowd, limit }: Full): string {
+  const [place, things] = CROWDS[crowd];
+  return `${place} holds at most ${count(limit, things, things)}`;
+}
+
 /** A note can be long, and a message has two lines. */
-const quoted = (name: string): string =>
-  `“${name.length > 80 ? `${name.slice(0, 80).replace(/\s*\S*$/, '')}…` : name}”`;
+const quoted = (name: string): string => `“${isLongerThan(name, 80) ? `${firstCharacters(name, 80)}…` : name}”`;
 
 export const binWords = {
   title: 'Recently deleted',
@@ -19,8 +31,7 @@ export const binWords = {
   deleted: (name: string): string => `Deleted ${quoted(name)}`,
   broughtBack: (name: string): string => `Brought back ${quoted(name)}.`,
   partly: (message: string): string => `${message} Anything changed or added again since then stays as it is now.`,
-  full: ({ crowd, limit }: Full): string =>
-    `There is no room: ${CROWDS[crowd](limit)}. Make room, then use Recently deleted in Settings.`,
+  full: (full: Full): string => `There is no room: ${most(full)}. Make room, then use Recently deleted in Settings.`,
   notUndone: 'That was not undone. This device’s storage may be full: free some space, then try again.',
   refused: {
     gone: 'That has already been brought back, or deleted for good.',

@@ -1,0 +1,154 @@
+import 'fake-indexeddb/auto';
+import fc from 'fast-check';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { reaction } from 'mobx';
+import { RUNS, anyBoard, storedBoard } from '../../../test/arbitraries';
+import { backUp, boardOf, choose, restore } from '../../../test/backups';
+import { closeBoards, seed } from '../../../test/board';
+import { aNote, aRecord, anEvent } from '../../../test/records';
+import * as sqlite from '../../data/storage';
+import * as indexedDb from '../../data/storage.web';
+import { photoFiles } from '../../domain/records/photos';
+import { Lock } from './lock';
+import { Pin } from './pin';
+import { RecentlyDeleted } from './recentlyDeleted';
+
+const aPhoto = (name) => aRecord('photos', { id: name, localUri: `${name}.jpg`, position: 0, addedAt: 0 });
+const family = () => ({ events: [anEvent({})], notes: [aNote('Plumber')], photos: [aPhoto('a'), aPhoto('b')] });
+
+/** The records, with each photo's bytes in place of its file's name. */
+async function contents({ board, disk }) {
+  const records = await storedBoard(board);
+  const photos = records.photos.map((photo) => ({ ...photo, localUri: photoFiles(photo).map((n) => disk.get(n)) }));
+  return { ...records, photos };
+}
+
+test.each([
+  ['SQLite to IndexedDB', sqlite, indexedDb],
+  ['IndexedDB to SQLite', indexedDb, sqlite],
+])('from %s, a restore gives an equal board, and Undo the one before', (_name, from, to) =>
+  fc.assert(
+    fc.asyncProperty(anyBoard(), anyBoard(), async (first, second) => {
+      closeBoards();
+      const source = await boardOf(first, { open: from.openStorage, mark: 'theirs' });
+      const target = await boardOf(second, { open: to.openStorage });
+      const before = await contents(target);
+      await restore(target, await backUp(source));
+      expect(await contents(target)).toEqual(await contents(source));
+      await target.board.notices.notice.action.run();
+      expect(await contents(target)).toEqual(before);
+      expect(target.fakes.files.state.unreleased).toBe(0);
+    }),
+    RUNS,
+  ),
+);
+
+test('the stored backup of format version 1 still restores', async () => {
+  const target = await boardOf({});
+  await restore(target, readFileSync(join(__dirname, '../../../test/fixtures/backup-v1.zip')));
+  const { events, listItems, photos, notes } = target.board.records;
+  expect(events.all.map(({ title }) => title).sort()).toEqual(['Dentist', 'Maya 👩‍👧']);
+  expect(listItems.all).toMatchObject([{ text: 'Milk', quantity: 2 }]);
+  expect(notes.all).toMatchObject([{ text: 'Plumber on Friday', pinned: true }]);
+  expect(target.disk.get(photos.all[0].localUri).subarray(0, 2)).toEqual(Uint8Array.of(0xff, 0xd8));
+});
+
+test('a restore can be taken back later, keeping what was added since, and that too can be taken back', async () => {
+  const target = await boardOf({ notes: [aNote('Old')] });
+  await restore(target, await backUp(await boardOf({ notes: [aNote('Backed up')] })));
+  const { board } = await target.restart();
+  await seed(board, { notes: [aNote('Since')] });
+  const bin = board.get(RecentlyDeleted);
+  const texts = () => board.records.notes.all.map(({ text }) => text).sort();
+  await bin.bringBack((await bin.entries())[0]);
+  expect(texts()).toEqual(['Old', 'Since']);
+  await bin.bringBack((await bin.entries())[0]);
+  expect(texts()).toEqual(['Backed up', 'Since']);
+});
+
+test('the PIN and Recently deleted belong to the device', async () => {
+  const source = await boardOf(family());
+  await source.board.get(Pin).choose('2580');
+  const target = await boardOf({});
+  const bytes = await backUp(source);
+  expect(Buffer.from(bytes).includes('childLock') || Buffer.from(bytes).includes('binEntries')).toBe(false);
+  await restore(source, await backUp(target));
+  expect(source.board.get(Lock).record).toBeDefined();
+});
+
+test('restoring onto the same board copies no photo twice, and mends a missing one', async () => {
+  const home = await boardOf(family());
+  const bytes = await backUp(home);
+  const files = new Map(home.disk);
+  home.disk.delete('a.jpg');
+  await restore(home, bytes);
+  expect(home.disk).toEqual(files);
+});
+
+test('an unavailable photo is left out, and both the backup and its preview say so', async () => {
+  const home = await boardOf(family());
+  home.disk.delete('a.jpg');
+  const bytes = await backUp(home);
+  expect(home.board.notices.notice.text).toMatch(/1 photo was unavailable/);
+  expect((await choose(home, bytes)).preview.missingPhotos).toBe(1);
+});
+
+test.each(['1970-01-01T12:00:00Z', '2150-01-01T12:00:00Z'])('a clock at %s can still back up', async (now) => {
+  const home = await boardOf(family(), { now });
+  expect((await choose(home, await backUp(home))).preview.createdAt).toBe(Date.parse(now));
+});
+
+test('only a backup that was saved counts as the last one', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const { backup, fakes } = await boardOf(family());
+  fakes.files.state.onSave = 'cancelled';
+  await backup.backUp();
+  expect([backup.state, backup.lastBackupAt]).toEqual([null, null]);
+  fakes.files.state.onSave = 'failed';
+  await backup.backUp();
+  expect([backup.state.fault, backup.lastBackupAt]).toEqual(['device', null]);
+  fakes.files.state.onSave = 'saved';
+  await Promise.all([backup.backUp(), backup.backUp()]);
+  expect(fakes.files.state.saved.map(({ name }) => name)).toEqual(['family-board-2027-03-10.zip']);
+  expect(backup.lastBackupAt).toBe(Date.now());
+});
+
+const cancelHalfWay = (backup, work) =>
+  reaction(
+    () => backup.state?.work === work && backup.state.percent >= 50,
+    (halfWay) => halfWay && backup.cancel(),
+  );
+
+test('a cancelled backup saves nothing', async () => {
+  const { backup, fakes } = await boardOf(family());
+  cancelHalfWay(backup, 'saving');
+  await backup.backUp();
+  expect([backup.state, fakes.files.state.saved]).toEqual([null, []]);
+});
+
+test.each([
+  ['cancelled', ({ backup }) => cancelHalfWay(backup, 'restoring')],
+  [
+    'short of room for a photo',
+    ({ fakes: { photos } }) => {
+      const { write } = photos;
+      let room = 3;
+      photos.write = (...file) => (room-- > 0 ? write(...file) : Promise.reject(new Error('full')));
+    },
+  ],
+  [
+    'short of room for the records',
+    ({ board }) => jest.spyOn(board.data, 'commit').mockRejectedValue(new Error('full')),
+  ],
+])('a restore that is %s changes nothing', async (_name, arrange) => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const bytes = await backUp(await boardOf(family(), { mark: 'theirs' }));
+  const target = await boardOf({ photos: [aPhoto('a')] });
+  const before = [await storedBoard(target.board), new Map(target.disk)];
+  await choose(target, bytes);
+  arrange(target);
+  await target.backup.restore();
+  expect([await storedBoard(target.board), target.disk]).toEqual(before);
+  expect(target.fakes.files.state.unreleased).toBe(0);
+});
