@@ -6,6 +6,8 @@ import type { Board } from '../board';
 import { Holidays } from './holidays';
 
 const occurrences = computed({ equals: sameOccurrences });
+/** What takes a search of the whole calendar is kept from one screen to the next. */
+const searched = computed({ equals: sameOccurrences, keepAlive: true });
 
 /** Reads the calendar. Each answer keeps its identity until it changes, so a minute passing redraws nothing. */
 export class Agenda {
@@ -13,12 +15,12 @@ export class Agenda {
     makeObservable<Agenda, 'twoDays'>(this, {
       around: computed,
       isEmpty: computed,
-      upcoming: computed,
-      twoDays: computed,
+      upcoming: searched,
+      twoDays: searched,
       today: occurrences,
       over: occurrences,
       tomorrow: occurrences,
-      countdowns: occurrences,
+      countdowns: searched,
     });
   }
 
@@ -32,6 +34,11 @@ export class Agenda {
 
   get upcoming(): Occurrence[] {
     return upcoming(this.board.records.events.all, this.board.clock.today, this.around);
+  }
+
+  /** A day's occurrences, in the order of its list. */
+  on(day: CivilDate): Occurrence[] {
+    return day === this.board.clock.today ? this.today : onDay(this.between(day, day), day);
   }
 
   between(from: CivilDate, to: CivilDate): Occurrence[] {

@@ -18,11 +18,28 @@ export const endOn = (one: Occurrence, day: CivilDate): WallTime | null => (one.
 
 const rank = ({ event, startTime }: Occurrence): number => (event.kind === 'birthday' ? 0 : startTime === null ? 1 : 2);
 
-/** Of occurrences in display order, those that touch a day: birthdays, all-day events, then by time. */
+const inListOrder = (a: Occurrence, b: Occurrence): number => rank(a) - rank(b) || inDisplayOrder(a, b);
+
+/** The occurrences that touch a day: birthdays, all-day events, then by time. */
 export const onDay = (occurrences: readonly Occurrence[], day: CivilDate): Occurrence[] =>
-  occurrences
-    .filter(({ startDate, endDate }) => startDate <= day && endDate >= day)
-    .sort((a, b) => rank(a) - rank(b) || inDisplayOrder(a, b));
+  occurrences.filter(({ startDate, endDate }) => startDate <= day && endDate >= day).sort(inListOrder);
+
+export interface CalendarDay {
+  readonly date: CivilDate;
+  readonly occurrences: readonly Occurrence[];
+}
+
+/** Shares out occurrences that each touch some consecutive days, as `onDay` would but in one pass. */
+export function byDay(occurrences: readonly Occurrence[], dates: readonly CivilDate[]): CalendarDay[] {
+  const days = dates.map((date) => ({ date, occurrences: [] as Occurrence[] }));
+  const places = new Map(dates.map((date, place) => [date, place]));
+  for (const one of occurrences) {
+    const last = places.get(one.endDate) ?? days.length - 1;
+    for (let place = places.get(one.startDate) ?? 0; place <= last; place++) days[place]?.occurrences.push(one);
+  }
+  days.forEach((day) => day.occurrences.sort(inListOrder));
+  return days;
+}
 
 /** A timed event with no end counts as over an hour after it starts. */
 export function isOver(one: Occurrence, today: CivilDate, minute: WallTime): boolean {

@@ -1,12 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { partsOf, weekdayOf, type CivilDate } from '../../domain/dates';
+import type { CalendarDay } from '../../domain/events/agenda';
 import { calendarWords as say } from '../../i18n/en/calendar';
 import { useLocale } from '../../ui/locale';
 import { Press } from '../../ui/Press';
 import { Text } from '../../ui/Text';
 import { themedStyles, useTheme } from '../../ui/theme';
-import type { CalendarDay } from './useDays';
 
 interface DayCellProps {
   day: CalendarDay;

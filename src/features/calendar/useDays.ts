@@ -2,14 +2,8 @@ import { computed } from 'mobx';
 import { useMemo } from 'react';
 import { Agenda } from '../../board/calendar/agenda';
 import { useStore } from '../../board/context';
-import type { Occurrence } from '../../domain/calendar/occurrences';
 import { addDays, daysFrom, type CivilDate } from '../../domain/dates';
-import { onDay } from '../../domain/events/agenda';
-
-export interface CalendarDay {
-  readonly date: CivilDate;
-  readonly occurrences: readonly Occurrence[];
-}
+import { byDay, type CalendarDay } from '../../domain/events/agenda';
 
 /** Each day's occurrences. With `people`, only theirs. Call it in an observer. */
 export function useDays(first: CivilDate, count: number, people: readonly string[]): CalendarDay[] {
@@ -17,10 +11,10 @@ export function useDays(first: CivilDate, count: number, people: readonly string
   return useMemo(
     () =>
       computed(() => {
-        const all = agenda.between(first, addDays(first, count - 1));
+        const all = count === 1 ? agenda.on(first) : agenda.between(first, addDays(first, count - 1));
         const theirs =
           people.length > 0 ? all.filter(({ event }) => event.people.some((id) => people.includes(id))) : all;
-        return daysFrom(first, count).map((date) => ({ date, occurrences: onDay(theirs, date) }));
+        return byDay(theirs, daysFrom(first, count));
       }),
     [agenda, first, count, people],
   ).get();

@@ -15,26 +15,40 @@ import { Icon } from '../../../ui/Icon';
 import { useLocale } from '../../../ui/locale';
 import { useGo } from '../../../ui/navigation';
 import { Text } from '../../../ui/Text';
-import { themedStyles, useTheme } from '../../../ui/theme';
+import { themedStyles, useTheme, type Theme } from '../../../ui/theme';
 import { Tile, roomIn, type TileSize } from '../../../ui/Tile';
 import { ageText, keyOf } from '../entry';
 import { widthOf } from './fit';
 
-function Countdown({ one, days, width, height }: TileSize & { one: Occurrence; days: number }): ReactNode {
-  const { colors, dp, fonts } = useTheme();
-  const styles = useStyles();
-  const { title, color, kind, pinned } = one.event;
-  const icon = kind === 'birthday' ? Cake : pinned ? Pin : null;
+interface Row {
+  readonly one: Occurrence;
+  readonly days: number;
+  /** Empty when it would crowd out the name. */
+  readonly age: string;
+  /** The largest size at which the title fits on a line. */
+  readonly fits: 'body' | 'label' | null;
+}
+
+function rowOf({ dp, fonts }: Theme, one: Occurrence, days: number, width: number): Row {
   const count =
     days === 1
-      ? widthOf(words.tomorrow, fonts.label.fontSize)
+      ? widthOf(words.tomorrow, fonts.label.fontSize) * 1.1
       : widthOf(`${days}`, fonts.title.fontSize) + fonts.caption.fontSize * 2.5;
   const room = width - fonts.label.fontSize - count - dp(20);
-  const needs = (size: 'body' | 'label', age: string): number =>
-    widthOf(title, fonts[size].fontSize) * 0.92 + widthOf(age, fonts.caption.fontSize);
-  const age = needs('label', ageText(one)) <= room ? ageText(one) : '';
-  const twoLines = height >= fonts.caption.lineHeight * 2;
-  const size = needs('body', age) <= room ? 'body' : needs('label', age) <= room || !twoLines ? 'label' : 'caption';
+  const fitsAt = (size: 'body' | 'label', age: string): boolean =>
+    widthOf(one.event.title, fonts[size].fontSize) * 0.96 + widthOf(age, fonts.caption.fontSize) <= room;
+  const age = fitsAt('label', ageText(one)) ? ageText(one) : '';
+  return { one, days, age, fits: fitsAt('body', age) ? 'body' : fitsAt('label', age) ? 'label' : null };
+}
+
+function Countdown({ row, small, height }: { row: Row; small: boolean; height: number }): ReactNode {
+  const { colors, fonts } = useTheme();
+  const styles = useStyles();
+  const { one, days, age, fits } = row;
+  const { title, color, kind, pinned } = one.event;
+  const icon = kind === 'birthday' ? Cake : pinned ? Pin : null;
+  const twoLines = !fits && height >= fonts.caption.lineHeight * 2;
+  const size = twoLines ? 'caption' : small || !fits ? 'label' : 'body';
   return (
     <View style={[styles.row, { height }]}>
       <View style={styles.mark}>
@@ -73,20 +87,16 @@ export const CountdownsTile = observer(function CountdownsTile(size: TileSize): 
   const { today } = useLocale();
   const styles = useStyles();
   const go = useGo();
-  const room = roomIn(useTheme(), size);
-  const daysTo = (one: Occurrence): number => daysBetween(today, one.startDate);
-  const said = countdowns.map((one) => `${`${one.event.title} ${ageText(one)}`.trim()} – ${say.daysLeft(daysTo(one))}`);
+  const theme = useTheme();
+  const room = roomIn(theme, size);
+  const rows = countdowns.map((one) => rowOf(theme, one, daysBetween(today, one.startDate), room.width));
+  const small = rows.some(({ fits }) => fits === 'label');
+  const said = rows.map(({ one, days }) => `${`${one.event.title} ${ageText(one)}`.trim()} – ${say.daysLeft(days)}`);
   const label = [say.upcoming, ...(said.length > 0 ? said : [say.noCountdowns, say.countdownsHint])].join('. ');
   return (
     <Tile {...size} label={label} title={say.upcoming} icon={Hourglass} tone="purple" onPress={() => go.to('Upcoming')}>
-      {countdowns.map((one) => (
-        <Countdown
-          key={keyOf(one)}
-          one={one}
-          days={daysTo(one)}
-          width={room.width}
-          height={Math.floor(room.height / COUNTDOWNS)}
-        />
+      {rows.map((row) => (
+        <Countdown key={keyOf(row.one)} row={row} small={small} height={Math.floor(room.height / COUNTDOWNS)} />
       ))}
       {countdowns.length === 0 && (
         <View style={styles.empty}>
