@@ -2,6 +2,7 @@ import { screens as about } from '../features/about';
 import { screens as calendar } from '../features/calendar';
 import { screens as chores } from '../features/chores';
 import { screens as dinners } from '../features/dinners';
+import { screens as door } from '../features/door';
 import { screens as exchange } from '../features/exchange';
 import { screens as lists } from '../features/lists';
 import { screens as notes } from '../features/notes';
@@ -23,6 +24,7 @@ export const SCREENS: Screens<RouteName> = {
   ...people,
   ...safety,
   ...slideshow,
+  ...door,
   ...timers,
   Settings: loadable(async () => (await import('./SettingsScreen')).loadSettingsScreen()),
 };

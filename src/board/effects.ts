@@ -1,5 +1,6 @@
 import type { Board } from './board';
 import { startCalendarEffects } from './calendar/effects';
+import { startDoorEffects } from './door/effects';
 import { startSafetyEffects } from './safety/effects';
 import { startSlideshowEffects } from './slideshow/effects';
 import { startTimersEffects } from './timers/effects';
@@ -9,6 +10,7 @@ export function startEffects(board: Board): void {
   board.presence.start();
   startTimersEffects(board);
   startSlideshowEffects(board);
+  startDoorEffects(board);
   startCalendarEffects(board);
   startSafetyEffects(board);
 }

@@ -32,6 +32,7 @@ export interface Data {
   warmUp(): Promise<unknown>;
   /** How many stored rows could not be read. */
   unreadable(): number;
+  readonly followLead: Storage['followLead'];
   close(): void;
 }
 
@@ -119,6 +120,7 @@ export async function openData(storage: Storage): Promise<Data> {
       (await storage.select(table, where)).flatMap((row) => recordFrom(table, row) ?? []),
     warmUp: writer,
     unreadable: () => MIRRORED_TABLES.reduce((sum, table) => sum + mirror[table].unreadable, 0),
+    followLead: storage.followLead,
     close: () => storage.close(),
   };
 }

@@ -39,6 +39,10 @@ export const openStorage: OpenStorage = async (dbName) => {
     adapter: async () => adapter,
     // One process owns the file, and the system closes it.
     onOutsideChange: () => {},
+    followLead(listener) {
+      listener(true);
+      return () => {};
+    },
     close: () => {},
   };
 };

@@ -18,6 +18,8 @@ export interface Storage {
   adapter(): Promise<DatabaseAdapter>;
   /** Calls back when something outside this board has written. */
   onOutsideChange(listener: () => void): void;
+  /** Reports whether this is the one board, of those on this database, that makes sounds. Returns its stop. */
+  followLead(listener: (leads: boolean) => void): () => void;
   close(): void;
 }
 

@@ -1,11 +1,15 @@
 import { openDB, type IDBPDatabase } from 'idb';
 import { SCHEMA_VERSION, TABLE_NAMES, type TableName } from '../domain/records/tables';
 import type { Row } from '../domain/records/rows';
+import { followLead } from './lead.web';
 import { NewerDataError, StaleDataError, type OpenStorage, type RowWrite, type Where } from './storage.types';
 
 /** Holds the count of batches ever stored. A tab may write only on top of the count that it has read. */
 const META = '_meta';
 const REVISION = 'revision';
+
+/** Up to this many ids are looked up one by one. For more, reading the table is quicker. */
+const FEW = 200;
 
 function connect(name: string, onLost: () => void): Promise<IDBPDatabase> {
   const opening = openDB(name, SCHEMA_VERSION, {
@@ -40,7 +44,8 @@ export const openStorage: OpenStorage = async (name) => {
 
   async function select(table: TableName, where?: Where): Promise<Row[]> {
     const { store } = (await database()).transaction(table);
-    if (where?.column === 'id') return (await Promise.all(where.oneOf.map((id) => store.get(id)))).filter(Boolean);
+    if (where?.column === 'id' && where.oneOf.length <= FEW)
+      return (await Promise.all(where.oneOf.map((id) => store.get(id)))).filter(Boolean);
     const rows: Row[] = await store.getAll();
     const wanted = new Set<unknown>(where?.oneOf);
     return where ? rows.filter((row) => wanted.has(row[where.column])) : rows;
@@ -91,6 +96,7 @@ export const openStorage: OpenStorage = async (name) => {
       globalThis.addEventListener?.('storage', onStorage);
       stopListening = () => globalThis.removeEventListener?.('storage', onStorage);
     },
+    followLead: (listener) => followLead(name, listener),
     close() {
       stopListening();
       void connection?.then((db) => db.close());

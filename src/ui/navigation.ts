@@ -30,7 +30,7 @@ export interface Pages {
   ChoreSetup: NoParams;
   ChoreEditor: { id?: string };
   Dishes: NoParams;
-  DishEditor: { id?: string };
+  DishEditor: { id?: string; name?: string };
   NoteEditor: { id?: string };
   Photos: NoParams;
   DoorTest: NoParams;

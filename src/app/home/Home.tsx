@@ -1,4 +1,3 @@
-import Settings from 'lucide-react-native/icons/settings';
 import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useMemo, type ComponentType, type ReactNode } from 'react';
@@ -14,9 +13,6 @@ import { PhotoTile } from '../../features/slideshow';
 import { TimerTile } from '../../features/timers';
 import { shellWords as say } from '../../i18n/en/shell';
 import { Card } from '../../ui/Box';
-import { Icon } from '../../ui/Icon';
-import { useGo } from '../../ui/navigation';
-import { Press } from '../../ui/Press';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import type { TileSize } from '../../ui/Tile';
@@ -24,26 +20,7 @@ import { Contained } from '../Contained';
 import { ClockTile } from './ClockTile';
 import { DRIFT, homeLayout, type TileName } from './layout';
 import { Scroller } from './Scroller';
-
-function GearTile(size: TileSize): ReactNode {
-  const { colors, radius, dp } = useTheme();
-  const go = useGo();
-  return (
-    <Press
-      label={say.places.Settings}
-      onPress={() => go.to('Settings')}
-      style={{
-        ...size,
-        alignItems: 'center',
-        justifyContent: 'center',
-        borderRadius: radius,
-        backgroundColor: colors.surface,
-      }}
-    >
-      <Icon icon={Settings} tone="muted" size={dp(44)} />
-    </Press>
-  );
-}
+import { GearTile, WipeTile } from './ToolTiles';
 
 const TILES: Record<TileName, ComponentType<TileSize>> = {
   banner: SafetyBanner,
@@ -56,6 +33,7 @@ const TILES: Record<TileName, ComponentType<TileSize>> = {
   timer: TimerTile,
   notes: NotesTile,
   gear: GearTile,
+  wipe: WipeTile,
   chores: ChoresTile,
   dinner: DinnerTile,
 };

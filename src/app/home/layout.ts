@@ -11,6 +11,7 @@ export type TileName =
   | 'timer'
   | 'notes'
   | 'gear'
+  | 'wipe'
   | 'chores'
   | 'dinner';
 
@@ -64,6 +65,11 @@ function measures({
   };
 }
 
+const tools = ({ dp, target }: Theme): Part => ({
+  fixed: Math.max(target, dp(80)) * 2 + dp(16),
+  row: [{ tile: 'wipe' }, { tile: 'gear' }],
+});
+
 function wide(theme: Theme, { banner, chores, dinner }: Extras): Part {
   const size = measures(theme);
   const left: Part = {
@@ -82,7 +88,7 @@ function wide(theme: Theme, { banner, chores, dinner }: Extras): Part {
     share: 26,
     column: [dinner && { tile: 'dinner', fixed: size.strip }, { tile: 'shopping', share: 1.1 }, { tile: 'todo' }],
   };
-  const foot: Part = { fixed: size.strip, row: [{ tile: 'notes' }, { tile: 'gear', fixed: theme.dp(112) }] };
+  const foot: Part = { fixed: size.strip, row: [{ tile: 'notes' }, tools(theme)] };
   return {
     column: [
       banner && { tile: 'banner', fixed: size.banner },
@@ -115,7 +121,7 @@ function upright(theme: Theme, { banner, chores, dinner }: Extras): Part {
           { share: 44, column: [{ tile: 'shopping' }, { tile: 'todo' }] },
         ],
       },
-      { fixed: size.strip, row: [{ tile: 'timer' }, { tile: 'gear', fixed: theme.dp(112) }] },
+      { fixed: size.strip, row: [{ tile: 'timer' }, tools(theme)] },
     ],
   };
 }

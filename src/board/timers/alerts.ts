@@ -5,7 +5,7 @@ import { timerWords as say } from '../../i18n/en/timers';
 import { timerName } from '../../i18n/en/timerTile';
 import type { Board } from '../board';
 import { Hearing } from './hearing';
-import { ringsHere } from './ringsHere';
+import { Tabs } from '../tabs';
 import { Timers } from './timers';
 
 const PREFIX = 'timer-';
@@ -20,7 +20,9 @@ export function keepAlerts(board: Board): void {
   const wanted = (): Alert[] =>
     board
       .get(Timers)
-      .all.filter((timer) => ringsHere(board) && (isRunning(timer) || (isRinging(timer) && !board.clock.foreground)))
+      .all.filter(
+        (timer) => board.get(Tabs).leads && (isRunning(timer) || (isRinging(timer) && !board.clock.foreground)),
+      )
       .map((timer) => ({ id: PREFIX + timer.id, at: timer.endsAt ?? 0, title: timerName(timer), body: say.timeIsUp }));
 
   // iOS drops an alert made before permission, and Android fixes its exactness when it is made. iOS also holds the

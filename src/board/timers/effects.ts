@@ -4,7 +4,7 @@ import type { Board } from '../board';
 import { Display } from '../screen/display';
 import { keepAlerts } from './alerts';
 import { Hearing } from './hearing';
-import { ringsHere } from './ringsHere';
+import { Tabs } from '../tabs';
 import { keepTime } from './timekeeper';
 import { Timers } from './timers';
 
@@ -16,7 +16,7 @@ function keepRinging(board: Board): void {
   board.onClose(
     reaction(
       // The system may stop the sound while the app is away, so each return asks for it again.
-      () => timers.ringing.length > 0 && ringsHere(board) && { foreground: board.clock.foreground },
+      () => timers.ringing.length > 0 && board.get(Tabs).leads && { foreground: board.clock.foreground },
       (wanted) => {
         if (!wanted && !sounding) return;
         sounding = Boolean(wanted);

@@ -6,6 +6,7 @@ import { listTables } from './lists';
 import { noteTables } from './notes';
 import { peopleTables } from './people';
 import { photoTables } from './photos';
+import { reminderTables } from './reminders';
 import { safetyTables } from './safety';
 import { settingsTables } from './settings';
 import { timerTables } from './timers';
@@ -17,6 +18,7 @@ const definitions = {
   ...settingsTables,
   ...calendarTables,
   ...peopleTables,
+  ...reminderTables,
   ...listTables,
   ...timerTables,
   ...noteTables,

@@ -14,7 +14,7 @@ interface StarBurstProps {
   ms: number;
 }
 
-const Glyph: LucideIcon = Star;
+const Glyph = Star as LucideIcon;
 
 /** Spreads any number of stars evenly, with no two in line. */
 const GOLDEN_ANGLE = 2.39996;

@@ -12,6 +12,7 @@ export const shellWords = {
   },
   navigation: 'Screens',
   more: 'More',
+  wipe: 'Wipe the screen',
   discardTitle: 'Leave without saving?',
   discardDetail: 'What you entered here will be lost.',
   discard: 'Discard',
