@@ -10,6 +10,7 @@ import { aNote, aRecord, anEvent } from '../../../test/records';
 import * as sqlite from '../../data/storage';
 import * as indexedDb from '../../data/storage.web';
 import { photoFiles } from '../../domain/records/photos';
+import { Bin } from './bin';
 import { Lock } from './lock';
 import { Pin } from './pin';
 import { RecentlyDeleted } from './recentlyDeleted';
@@ -112,6 +113,16 @@ test('only a backup that was saved counts as the last one', async () => {
   await Promise.all([backup.backUp(), backup.backUp()]);
   expect(fakes.files.state.saved.map(({ name }) => name)).toEqual(['family-board-2027-03-10.zip']);
   expect(backup.lastBackupAt).toBe(Date.now());
+});
+
+test('while a restore stores its photos, the photo sweep is told that nothing is sure', async () => {
+  const bytes = await backUp(await boardOf(family()));
+  const target = await boardOf({});
+  const kept = () => target.board.get(Bin).kept('photos');
+  const answers = new Set();
+  target.fakes.photos.write = async () => void answers.add(await kept().catch(() => 'unsure'));
+  await restore(target, bytes);
+  expect([[...answers], await kept()]).toEqual([['unsure'], []]);
 });
 
 const cancelHalfWay = (backup, work) =>

@@ -101,16 +101,19 @@ export class Backup {
     await this.run('restoring', async (step) => {
       await step(0);
       const copies = new PhotoCopies(await board.capability('photos'), backup);
+      const bin = board.get(Bin);
       let restored = false;
+      bin.restoring = true;
       try {
         const records = new Map(backup.records).set('photos', await copies.make(step));
         await step(1);
         const deed = { name: say.earlierBoard, table: 'settings', message: say.restored, wholeBoard: true } as const;
-        const outcome = await board.get(Bin).undoable<never>(deed, (writes) => replaceRecords(board, records, writes));
+        const outcome = await bin.undoable<never>(deed, (writes) => replaceRecords(board, records, writes));
         restored = outcome.ok;
         if (outcome.ok && outcome.changes.length === 0) board.notices.say(say.alreadyEqual);
       } finally {
         if (!restored) await copies.remove();
+        bin.restoring = false;
       }
       return null;
     });
@@ -134,6 +137,8 @@ export class Backup {
   private async run(work: Work, job: (step: Step) => Promise<BackupState | null>): Promise<void> {
     if (this.running) return;
     const running = (this.running = { cancelled: false });
+    // An earlier message would cover the dialog's buttons on a small screen.
+    this.board.notices.dismiss();
     let shown = -1;
     const step: Step = async (share) => {
       if (running.cancelled) throw new Cancelled();

@@ -33,7 +33,8 @@ test.each([
   fc.assert(
     fc.asyncProperty(anyBoard(), anyBoard(), fc.boolean(), async (first, second, later) => {
       closeBoards();
-      let { board, restart } = await boardWith(first, { open: openStorage });
+      const context = await boardWith(first, { open: openStorage });
+      let { board } = context;
       const before = await storedBoard(board);
       await board.get(Bin).discard({ name: 'All', table: 'events' }, (writes) => {
         for (const [table, records] of Object.entries(second)) {
@@ -42,7 +43,7 @@ test.each([
         }
       });
       fc.pre(board.notices.notice !== null);
-      if (later) await bringBack((board = (await restart()).board));
+      if (later) await bringBack((board = (await context.restart()).board));
       else await undo(board);
       expect(await storedBoard(board)).toEqual(before);
       expect(await board.data.readCold('binParts')).toEqual([]);

@@ -16,6 +16,9 @@ export interface Deed {
 
 /** The way in to Undo and Recently deleted. Home's stores import it, so the work is in a module that loads later. */
 export class Bin {
+  /** A restore stores photo files before their records. Meanwhile nothing may be swept away as unused. */
+  restoring = false;
+
   constructor(private readonly board: Board) {}
 
   /** Commits a deletion or reset: asks the child lock, keeps what went in Recently deleted, and offers Undo. */
@@ -33,7 +36,10 @@ export class Bin {
 
   /** Every record of a table that Undo or Recently deleted could still bring back. Rejects if unsure. */
   async kept<T extends TableName>(table: T): Promise<Records[T][]> {
-    return (await this.list()).kept(table);
+    const wasRestoring = this.restoring;
+    const records = await (await this.list()).kept(table);
+    if (wasRestoring || this.restoring) throw new Error('A restore is under way');
+    return records;
   }
 
   private async list(): Promise<RecentlyDeleted> {

@@ -18,6 +18,7 @@ test('a deletion can be undone at once, or brought back after a restart', async 
   await press('Undo');
   expect(texts(app.board)).toEqual(['Plumber']);
   await act(() => app.board.get(Notes).remove(note));
+  await wait(10_000);
   const { board } = await app.restart();
   await press('Settings');
   await press(starting('Recently deleted'));
