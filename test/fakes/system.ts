@@ -19,6 +19,7 @@ export function fakeSystem({ zone = 'Europe/London', locale = 'en-GB', platform 
       state.settingsOpened++;
       return 'opened';
     },
+    describe: () => ({ device: 'Test tablet', errors: [] }),
     setForeground(foreground: boolean) {
       state.foreground = foreground;
       listeners.forEach((listener) => listener(foreground));

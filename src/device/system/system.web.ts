@@ -33,4 +33,5 @@ export const system: System = {
     return () => document.removeEventListener('visibilitychange', report);
   },
   openSettings: async () => 'unsupported',
+  describe: () => ({ device: `${navigator.userAgent} (${location.protocol.slice(0, -1)})`, errors: [] }),
 };

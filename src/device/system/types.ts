@@ -16,4 +16,6 @@ export interface System {
   onForegroundChange(listener: (foreground: boolean) => void): () => void;
   /** Opens this app's page in the system's settings. A web page cannot. */
   openSettings(): Promise<'opened' | 'unsupported'>;
+  /** For the self-test's report: the kind of device, and the last few errors that nothing caught. */
+  describe(): { device: string; errors: readonly string[] };
 }
