@@ -19,4 +19,4 @@ const MISSING = [
   [Intl.NumberFormat.prototype, ranges],
 ];
 
-for (const [owner, names] of MISSING) for (const name of names) delete owner[name];
+for (const [owner, names] of MISSING) for (const name of names) Reflect.deleteProperty(owner, name);

@@ -34,7 +34,7 @@ function noticeOf(folder) {
     .map((text) => text.replace(/\s+/g, ' ').trim());
   return {
     name,
-    licence: license ?? 'See its text',
+    licence: license?.type ?? license ?? 'See its text',
     copyright: (whole.match(COPYRIGHT) ?? []).map((line) => line.trim()).join('\n'),
     paragraphs: paragraphs.filter(Boolean),
   };
