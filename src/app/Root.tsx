@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { Activity, useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Board } from '../board/board';
 import { BoardContext, useBoard, useStore } from '../board/context';
@@ -72,21 +72,15 @@ const Themed = observer(function Themed({
   );
 });
 
-/** Home stays built while hidden, so that it returns at once; the other screens exist only while in use. */
+/**
+ * Only the screen in use exists, so nothing out of sight does any work. React's `Activity` cannot keep Home built:
+ * MobX observers that it has hidden and shown again may never redraw.
+ */
 const Screens = observer(function Screens(): ReactNode {
   const router = useStore(Router);
-  const { entry } = router;
-  const hidden = useBoard().presence.idle || entry !== null;
-  return (
-    <>
-      <View style={hidden ? styles.gone : styles.fill} aria-hidden={hidden} collapsable={false}>
-        <Activity mode={hidden ? 'hidden' : 'visible'}>
-          <Home />
-        </Activity>
-      </View>
-      {entry && <Navigator router={router} entry={entry} />}
-    </>
-  );
+  const { presence } = useBoard();
+  if (router.entry) return <Navigator router={router} entry={router.entry} />;
+  return !presence.idle && <Home />;
 });
 
 /** Today's events get the first frame to themselves. */
@@ -107,4 +101,4 @@ function AfterFirstFrame(): ReactNode {
   return painted && <Background />;
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, gone: { display: 'none' } });
+const styles = StyleSheet.create({ fill: { flex: 1 } });

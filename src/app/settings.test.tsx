@@ -1,3 +1,4 @@
+import { act } from '@testing-library/react-native';
 import { control, maybe, openApp, press, screen, tap, wait } from '../../test/app';
 import { DAY, NIGHT } from '../ui/palette';
 
@@ -45,4 +46,13 @@ test('the night schedule is set with the board’s own time control', async () =
   await press('Done');
   expect(board.preferences.settings.nightStart).toBe('22:31');
   expect(control('button', 'Night starts: 22:31')).toBeOnTheScreen();
+});
+
+test('Home keeps time after the theme has changed and another screen has been open', async () => {
+  const { board } = await openApp();
+  await act(() => board.preferences.change({ themeMode: 'night' }));
+  await press('Settings');
+  await tap('tab', 'Home');
+  await wait(60_000);
+  expect(screen.getByText('12:01')).toBeOnTheScreen();
 });

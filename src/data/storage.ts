@@ -1,18 +1,36 @@
-import { Q } from '@nozbe/watermelondb';
+import { Q, appSchema } from '@nozbe/watermelondb';
 import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
 import type { ResultCallback } from '@nozbe/watermelondb/utils/fp/Result';
 import { SCHEMA_VERSION, type TableName } from '../domain/records/tables';
 import { migrations, schemaAt } from './schema';
 import { NewerDataError, type OpenStorage, type Where } from './storage.types';
 
+/** Claims a version beyond any release, so that every existing database asks to be migrated. It changes nothing. */
+class Probe extends SQLiteAdapter {
+  override _setUpWithMigrations(_storedVersion: number, callback: ResultCallback<void>): void {
+    callback({ error: new NewerDataError() });
+  }
+
+  override _setUpWithSchema(callback: ResultCallback<void>): void {
+    callback({ value: undefined });
+  }
+}
+
+const BEYOND_ANY_RELEASE = 2 ** 30;
+
 /**
- * WatermelonDB erases a database that it has no migration for, which includes one from a later release.
- * It asks for the steps before it touches anything, so that is where to stop it.
+ * WatermelonDB's native side reports a database from a later release just as it does an empty one, and setting that
+ * up erases it. So a probe tells the two apart first.
  */
 class CarefulAdapter extends SQLiteAdapter {
-  override _setUpWithMigrations(storedVersion: number, callback: ResultCallback<void>): void {
-    if (storedVersion > SCHEMA_VERSION) callback({ error: new NewerDataError() });
-    else super._setUpWithMigrations(storedVersion, callback);
+  override _setUpWithSchema(callback: ResultCallback<void>): void {
+    const setUp = super._setUpWithSchema.bind(this, callback);
+    const probe = new Probe({
+      dbName: this.dbName,
+      schema: appSchema({ version: BEYOND_ANY_RELEASE, tables: [] }),
+      jsi: false,
+    });
+    probe.initializingPromise.then(setUp, (error: Error) => callback({ error }));
   }
 }
 
