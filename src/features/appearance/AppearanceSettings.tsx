@@ -5,11 +5,13 @@ import type { ReactNode } from 'react';
 import { useBoard } from '../../board/context';
 import { settingsWords as say } from '../../i18n/en/settings';
 import { Row } from '../../ui/Box';
-import { Choice } from '../../ui/Choice';
+import { Chip, Choice } from '../../ui/Choice';
 import { Field } from '../../ui/Field';
+import { Grid } from '../../ui/Grid';
 import { useLocale } from '../../ui/locale';
 import { Section } from '../../ui/rows';
 import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
 import { TimeField } from '../../ui/TimeField';
 
 const THEMES = (['day', 'night', 'auto'] as const).map((value) => ({ value, label: say.themes[value] }));
@@ -17,6 +19,7 @@ const CLOCKS = [
   { value: false, label: say.clocks.twelve },
   { value: true, label: say.clocks.twentyFour },
 ];
+const NARROW = { paddingHorizontal: 0 };
 
 export const ThemeSettings = observer(function ThemeSettings(): ReactNode {
   const { preferences } = useBoard();
@@ -57,6 +60,7 @@ export const ThemeSettings = observer(function ThemeSettings(): ReactNode {
 export const DateTimeSettings = observer(function DateTimeSettings(): ReactNode {
   const { preferences } = useBoard();
   const { wording, weekStart } = useLocale();
+  const { phone, portrait, width } = useTheme();
   const weekdays = [1, 2, 3, 4, 5, 6, 0].map((value) => ({
     value,
     label: wording.weekday(value),
@@ -71,13 +75,18 @@ export const DateTimeSettings = observer(function DateTimeSettings(): ReactNode 
         onChange={(use24h) => preferences.change({ use24h })}
       />
       <Field label={say.weekStart}>
-        <Choice
-          wrap
-          label={say.weekStart}
-          options={weekdays}
-          value={weekStart}
-          onChange={(day) => preferences.change({ weekStart: day })}
-        />
+        <Grid columns={phone || (width < 1270 && !portrait) ? 4 : 7} role="radiogroup" aria-label={say.weekStart}>
+          {weekdays.map(({ value, ...named }) => (
+            <Chip
+              key={value}
+              role="radio"
+              on={value === weekStart}
+              onPress={() => preferences.change({ weekStart: value })}
+              style={NARROW}
+              {...named}
+            />
+          ))}
+        </Grid>
       </Field>
     </Section>
   );
