@@ -1,5 +1,6 @@
 import { openApp, press, screen } from '../../../test/app';
 import { version } from '../../../package.json';
+import { Router } from '../../app/router';
 
 async function openPage(name, options = {}) {
   const app = await openApp(options);
@@ -68,4 +69,17 @@ test('a refusal or an error fails its own step and says why', async () => {
   reported('Staying awake: Did not work. Turn on Keep screen awake');
   reported('Time zones: Works');
   expect(fakes.screen.state.awake).toBe(false);
+});
+
+test('a camera that will not load fails its step; one that loads opens the door test', async () => {
+  const { board } = await openSelfTest();
+  const go = jest.spyOn(board.get(Router), 'to').mockImplementation(() => {});
+  jest.spyOn(board, 'capability').mockRejectedValueOnce(new Error('The camera module did not load'));
+  await press('Try Camera');
+  reported('Camera: Did not work. Error: The camera module did not load');
+  expect(go).not.toHaveBeenCalled();
+  await press('Try Camera');
+  expect(go).toHaveBeenCalledWith('DoorTest');
+  await press('Yes: Camera');
+  reported('Camera: Works');
 });

@@ -7,7 +7,7 @@ export const aboutWords = {
     'There is no account, no advertising and no tracking.',
     'Everything you enter stays on this device, unless you send a list, export the calendar or save a backup.',
     'The camera only measures brightness, and only for the door trigger. No picture is kept.',
-    'The board is left out of this device’s cloud backup. To keep a copy, use Back up now in Settings.',
+    'The tablet app is left out of the device’s cloud backup. To keep a copy, use Back up now in Settings.',
   ],
   licences: 'Open-source licences',
   builtWith:
