@@ -47,9 +47,9 @@ test('the board works on plain http, without the built-ins that Safari 14.5 and 
   page.on('pageerror', (error) => errors.push(error.message));
   await page.addInitScript(() => {
     for (const name of ['at', 'findLast', 'findLastIndex', 'toSorted', 'toReversed', 'toSpliced', 'with'])
-      delete Array.prototype[name];
+      Reflect.deleteProperty(Array.prototype, name);
     for (const name of ['structuredClone', 'BroadcastChannel', 'requestIdleCallback', 'reportError'])
-      delete window[name];
+      Reflect.deleteProperty(window, name);
     delete Object.hasOwn;
     delete Object.groupBy;
     delete String.prototype.at;
