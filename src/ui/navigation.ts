@@ -9,8 +9,7 @@ type NoParams = Record<never, never>;
 export interface Tabs {
   Calendar: { view?: 'today' | 'week' | 'month'; date?: CivilDate };
   Upcoming: NoParams;
-  /** `code` opens with the list's QR code showing. */
-  Lists: { list?: ListName; code?: boolean };
+  Lists: { list?: ListName };
   Chores: NoParams;
   Dinners: NoParams;
   Timer: NoParams;
@@ -26,7 +25,6 @@ export interface Pages {
   Import: NoParams;
   Calendars: NoParams;
   ShortcutEditor: NoParams;
-  Aisles: NoParams;
   ChoreSetup: NoParams;
   ChoreEditor: { id?: string };
   Dishes: NoParams;

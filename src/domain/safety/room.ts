@@ -2,6 +2,7 @@ import { CHORE_LIMITS } from '../chores/drafts';
 import { DISH_LIMITS } from '../dinners/dishes';
 import { PEOPLE_LIMITS } from '../events/people';
 import { IMPORT_LIMITS } from '../exchange/incoming';
+import { LIST_LIMITS } from '../lists/items';
 import { MOST_NOTES } from '../notes';
 import type { AnyRecord, Change, Records, TableName } from '../records/tables';
 import { matchKey } from '../text';
@@ -34,8 +35,8 @@ interface Rule<R> {
 
 /** The rules that the board's commands keep, and that bringing something back could break. */
 const RULES: { readonly [T in TableName]?: Rule<Records[T]> } = {
-  listItems: { crowd: (item) => [item.list, 200] },
-  shortcutKeys: { crowd: () => ['keys', 48], name: (key) => matchKey(key.label) },
+  listItems: { crowd: (item) => [item.list, LIST_LIMITS.items] },
+  shortcutKeys: { crowd: () => ['keys', LIST_LIMITS.keys], name: (key) => matchKey(key.label) },
   photos: { crowd: () => ['photos', 2000] },
   events: { crowd: () => ['events', IMPORT_LIMITS.events] },
   calendars: { crowd: () => ['calendars', IMPORT_LIMITS.calendars] },

@@ -1,0 +1,58 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { useStore } from '../../board/context';
+import { Shortcuts } from '../../board/lists/shortcuts';
+import { listWords as say } from '../../i18n/en/lists';
+import { Button } from '../../ui/Button';
+import { Grid } from '../../ui/Grid';
+import { Icon } from '../../ui/Icon';
+import { useGo } from '../../ui/navigation';
+import { Press } from '../../ui/Press';
+import { Text } from '../../ui/Text';
+import { themedStyles, useTheme } from '../../ui/theme';
+import { lookOf } from './keyLooks';
+
+export const Keyboard = observer(function Keyboard({ onKey }: { onKey: (label: string) => void }): ReactNode {
+  const { colors, portrait, phone, dp } = useTheme();
+  const styles = useStyles();
+  const go = useGo();
+  return (
+    <ScrollView style={styles.keys} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+      <Grid columns={portrait && !phone ? 6 : 4}>
+        {useStore(Shortcuts).all.map(({ id, label }) => {
+          const [icon, hue] = lookOf(label);
+          return (
+            <Press
+              key={id}
+              label={label}
+              onPress={() => onKey(label)}
+              style={[styles.key, { backgroundColor: colors.hues[hue].tint }]}
+            >
+              <Icon icon={icon} tone={hue} size={dp(36)} />
+              <Text size="caption" weight="medium" center lines={2} style={styles.label}>
+                {label}
+              </Text>
+            </Press>
+          );
+        })}
+      </Grid>
+      <Button kind="plain" icon={Pencil} label={say.editKeys} onPress={() => go.to('ShortcutEditor')} />
+    </ScrollView>
+  );
+});
+
+const useStyles = themedStyles(({ dp, half, portrait }) => ({
+  keys: { flexGrow: portrait ? 4 : 5, flexBasis: 0 },
+  content: { gap: half, overflow: 'hidden' },
+  key: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: dp(14),
+    borderRadius: dp(18),
+  },
+  label: { maxWidth: '100%' },
+}));

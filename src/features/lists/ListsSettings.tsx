@@ -1,0 +1,10 @@
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import type { ReactNode } from 'react';
+import { listWords as say } from '../../i18n/en/lists';
+import { useGo } from '../../ui/navigation';
+import { LinkRow } from '../../ui/rows';
+
+export function ListsSettings(): ReactNode {
+  const go = useGo();
+  return <LinkRow label={say.keys} detail={say.keysDetail} icon={Keyboard} onPress={() => go.to('ShortcutEditor')} />;
+}

@@ -1,0 +1,66 @@
+import { fireEvent } from '@testing-library/react-native';
+import Sqlite from 'better-sqlite3';
+import { control, maybe, openApp, press, screen, tap, type, wait } from '../../../test/app';
+import { anItem } from '../../../test/records';
+
+async function openShopping(...listItems) {
+  const app = await openApp({ records: { listItems } });
+  await press(/^Shopping/);
+  return app;
+}
+
+test('check 1: a fresh Home has empty list tiles', async () => {
+  await openApp();
+  expect(control('button', 'Shopping: Nothing to buy')).toBeOnTheScreen();
+  expect(control('button', 'To-Do: Nothing to do')).toBeOnTheScreen();
+});
+
+test('check 4: the Milk key raises an open “Milk ×1” and adds no duplicate', async () => {
+  await openShopping(anItem('Milk'));
+  await press('Milk');
+  expect(control('checkbox', /Milk/)).toHaveAccessibleName('Milk ×2');
+});
+
+test('check 5: an added and a deleted key are both so after a restart', async () => {
+  const app = await openShopping();
+  await press('Edit keys');
+  await type('New key', 'Oat milk', { enter: true });
+  await press('Delete Eggs');
+  await app.restart();
+  await press(/^Shopping/);
+  expect(control('button', 'Oat milk')).toBeOnTheScreen();
+  expect(maybe('button', 'Eggs')).toBeNull();
+});
+
+test('check 6: Send shares a title and only the open items', async () => {
+  const { fakes } = await openShopping(anItem('Milk', { quantity: 2 }), anItem('Eggs', { done: true }), anItem('Tea'));
+  await press('Send');
+  expect(fakes.share.state.shared).toEqual(['Shopping list\n• Milk ×2\n• Tea']);
+});
+
+test('ten rapid taps on one key give one row of ten', async () => {
+  await openShopping();
+  for (let taps = 0; taps < 10; taps++) fireEvent.press(control('button', 'Milk'));
+  await wait(100);
+  expect(control('checkbox', /Milk/)).toHaveAccessibleName('Milk ×10');
+});
+
+test('“Clear done” deletes ticked rows only', async () => {
+  const { board } = await openShopping(anItem('Milk'), anItem('Tea'));
+  await tap('checkbox', 'Milk ×1');
+  expect(control('checkbox', 'Milk ×1')).toBeChecked();
+  await press('Clear done');
+  expect(board.records.listItems.all.map(({ text }) => text)).toEqual(['Tea']);
+});
+
+test('refused text and a failed write each say so, and keep what was typed', async () => {
+  const { file, board } = await openShopping();
+  await type('Add item', 'x'.repeat(61), { enter: true });
+  expect(screen.getByText(/at most 60 characters/)).toBeOnTheScreen();
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  new Sqlite(file).exec(`create trigger full before insert on listItems begin select raise(abort, 'disk full'); end`);
+  await type('Add item', 'Jam', { enter: true });
+  expect(screen.getByText(/That was not saved/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Jam')).toBeOnTheScreen();
+  expect(board.records.listItems.all).toEqual([]);
+});

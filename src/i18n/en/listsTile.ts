@@ -1,0 +1,5 @@
+export const listTileWords = {
+  names: { shopping: 'Shopping', todo: 'To-Do' },
+  none: { shopping: 'Nothing to buy', todo: 'Nothing to do' },
+  invite: 'Tap to add something',
+};
