@@ -13,6 +13,8 @@ export function loadable<P extends object = object>(fetchCode: () => Promise<Com
   let Loaded: ComponentType<P> | null = null;
   const load = async (): Promise<void> => {
     Loaded ??= await fetchCode();
+    // Metro answers a module that throws with one that has no exports.
+    if (!Loaded) throw new Error('The screen did not load');
   };
 
   function Component(props: P): ReactNode {

@@ -1,3 +1,4 @@
 import type { Board } from '../board';
+import { Door } from './door';
 
-export function startDoorEffects(_board: Board): void {} // PLACEHOLDER
+export const startDoorEffects = (board: Board): void => board.get(Door).follow();

@@ -1,1 +1,17 @@
-export type Camera = object; // PLACEHOLDER
+import type { Cells } from '../../domain/door/detector';
+
+export type CameraProblem = 'denied' | 'missing' | 'busy' | 'needsHttps';
+
+export interface Watcher {
+  /** Twice a second. Only these few numbers leave the camera's code; no frame is kept. */
+  onSample(cells: Cells): void;
+  /** The camera has stopped by itself. */
+  onLost(problem: CameraProblem): void;
+}
+
+/** The front camera. Calls must not overlap. */
+export interface Camera {
+  /** Asks for permission if it has to. */
+  start(watcher: Watcher): Promise<'started' | CameraProblem>;
+  stop(): Promise<void>;
+}

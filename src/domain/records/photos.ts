@@ -16,3 +16,6 @@ export const thumbnailName = (localUri: string): string => `thumb-${localUri}`;
 
 /** Every file in the app's photo storage that belongs to a photo. */
 export const photoFiles = (photo: Photo): string[] => [photo.localUri, thumbnailName(photo.localUri)];
+
+export const MOST_PHOTOS = 2000;
+export const LONGEST_SIDE = 2048;

@@ -4,6 +4,7 @@ import { PEOPLE_LIMITS } from '../events/people';
 import { IMPORT_LIMITS } from '../exchange/incoming';
 import { LIST_LIMITS } from '../lists/items';
 import { MOST_NOTES } from '../notes';
+import { MOST_PHOTOS } from '../records/photos';
 import type { AnyRecord, Change, Records, TableName } from '../records/tables';
 import { matchKey } from '../text';
 import { MOST_TIMERS } from '../timers';
@@ -37,7 +38,7 @@ interface Rule<R> {
 const RULES: { readonly [T in TableName]?: Rule<Records[T]> } = {
   listItems: { crowd: (item) => [item.list, LIST_LIMITS.items] },
   shortcutKeys: { crowd: () => ['keys', LIST_LIMITS.keys], name: (key) => matchKey(key.label) },
-  photos: { crowd: () => ['photos', 2000] },
+  photos: { crowd: () => ['photos', MOST_PHOTOS] },
   events: { crowd: () => ['events', IMPORT_LIMITS.events] },
   calendars: { crowd: () => ['calendars', IMPORT_LIMITS.calendars] },
   people: { crowd: () => ['people', PEOPLE_LIMITS.people], name: (person) => matchKey(person.name) },

@@ -1,15 +1,11 @@
-// PLACEHOLDER: keep these exports; their owner replaces the bodies.
-import type { ReactNode } from 'react';
 import { loadable } from '../../ui/loadable';
 import type { Screens } from '../../ui/navigation';
-import type { TileSize } from '../../ui/Tile';
 
-const Nothing = (): ReactNode => null;
-export const screens: Screens<'Photos' | 'DoorTest'> = {
-  Photos: loadable(async () => Nothing),
-  DoorTest: loadable(async () => Nothing),
+export { PhotoTile } from './PhotoTile';
+
+export const SlideShowOverlay = loadable(async () => (await import('./SlideShowOverlay')).SlideShowOverlay);
+export const SlideShowSettings = loadable<object>(async () => (await import('./SlideShowSettings')).SlideShowSettings);
+
+export const screens: Screens<'Photos'> = {
+  Photos: loadable(async () => (await import('./PhotosScreen')).PhotosScreen),
 };
-export const PhotoTile = (_props: TileSize): ReactNode => null;
-export const SlideShowSettings = loadable<object>(async () => Nothing);
-export const DoorSettings = loadable<object>(async () => Nothing);
-export const SlideShowOverlay = loadable<{ glance: (large: boolean) => ReactNode }>(async () => Nothing);

@@ -1,0 +1,90 @@
+import { action, makeObservable, observableRef } from 'mobx';
+import type { PickedPhoto } from '../../device/photos/types';
+import { newId } from '../../domain/ids';
+import { moved, nextPosition } from '../../domain/order';
+import { MOST_PHOTOS, photoFiles, type Photo } from '../../domain/records/photos';
+import { words } from '../../i18n/en/common';
+import { photoWords as say } from '../../i18n/en/photos';
+import type { Board, Outcome } from '../board';
+import { Bin } from '../safety/bin';
+
+export class Album {
+  progress: { done: number; total: number } | null = null;
+  private strays = new Set<string>();
+
+  constructor(private readonly board: Board) {
+    makeObservable<Album, 'report'>(this, { progress: observableRef, report: action });
+  }
+
+  async add(): Promise<void> {
+    const { board } = this;
+    if (this.room === 0) return board.notices.warn(say.full);
+    await board.presence.during(async () => {
+      const picked = await board.use('photos', (photos) => photos.pick());
+      if (picked === 'denied')
+        board.notices.warn(say.denied, { label: words.openSettings, run: () => board.system.openSettings() });
+      else if (typeof picked !== 'string') await this.keep(picked).finally(() => this.report(null));
+    });
+  }
+
+  move(id: string, steps: number): Promise<Outcome> {
+    return this.board.commit<never>((writes) =>
+      moved(this.board.records.photos.all, id, steps).forEach((photo) => writes.put('photos', photo)),
+    );
+  }
+
+  remove(photo: Photo): Promise<Outcome> {
+    return this.board
+      .get(Bin)
+      .discard<never>({ name: say.photo, table: 'photos', message: say.removed }, (writes) =>
+        writes.remove('photos', photo.id),
+      );
+  }
+
+  /** Deletes files that nothing refers to, on their second sighting: a file is written before its record. */
+  async sweep(): Promise<void> {
+    const { board } = this;
+    const photos = await board.capability('photos');
+    const names = await photos.list();
+    if (names.length === 0 || board.data.unreadable() > 0) return;
+    const used = new Set([...(await board.get(Bin).kept('photos')), ...board.records.photos.all].flatMap(photoFiles));
+    const strays = names.filter((name) => !used.has(name));
+    for (const name of strays) if (this.strays.has(name)) await photos.remove(name);
+    this.strays = new Set(strays);
+  }
+
+  private get room(): number {
+    return Math.max(0, MOST_PHOTOS - this.board.records.photos.all.length);
+  }
+
+  private async keep(picked: PickedPhoto[]): Promise<void> {
+    const { board } = this;
+    const skipped: string[] = [];
+    for (const [done, file] of picked.entries()) {
+      if (this.room === 0) return board.notices.warn(say.full);
+      this.report({ done, total: picked.length });
+      const id = newId();
+      const localUri = `${id}.jpg`;
+      const outcome = await board.use('photos', () => file.keepAs(localUri));
+      if (outcome === 'failed') return;
+      if (outcome === 'unreadable') {
+        skipped.push(file.name);
+        continue;
+      }
+      const stored = await board.commit<never>((writes) =>
+        writes.put('photos', {
+          id,
+          localUri,
+          position: nextPosition(board.records.photos.all),
+          addedAt: board.clock.now(),
+        }),
+      );
+      if (!stored.ok) return;
+    }
+    if (skipped.length > 0) board.notices.warn(say.skipped(skipped));
+  }
+
+  private report(progress: Album['progress']): void {
+    this.progress = progress;
+  }
+}

@@ -1,0 +1,22 @@
+import Refrigerator from 'lucide-react-native/icons/refrigerator';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useBoard, useStore } from '../../board/context';
+import { Door } from '../../board/door/door';
+import { doorWords as say } from '../../i18n/en/door';
+import { useGo } from '../../ui/navigation';
+import { LinkRow, Section, Toggle } from '../../ui/rows';
+import { Tuning } from './Tuning';
+
+export const DoorSettings = observer(function DoorSettings(): ReactNode {
+  const { doorTriggerOn } = useBoard().preferences.settings;
+  const door = useStore(Door);
+  const go = useGo();
+  return (
+    <Section title={say.section} icon={Refrigerator}>
+      <Toggle label={say.trigger} detail={say.triggerDetail} value={doorTriggerOn} onChange={(on) => door.turn(on)} />
+      {doorTriggerOn && <Tuning />}
+      <LinkRow label={say.test} onPress={() => go.to('DoorTest')} />
+    </Section>
+  );
+});

@@ -1,0 +1,22 @@
+export const doorWords = {
+  section: 'Fridge door',
+  trigger: 'Door trigger',
+  triggerDetail: 'The front camera wakes the board when light appears. No picture is kept.',
+  sensitivity: 'Sensitivity',
+  onChange: 'Also wake when the view changes',
+  onChangeDetail: 'For a tablet on the outside of the door',
+  test: 'Test the door',
+  hint: 'Open the fridge. The board wakes when the light passes the mark.',
+  level: 'Light level',
+  reading: (level: number, threshold: number): string =>
+    `Light ${Math.round(level)} · wakes at ${Math.round(threshold)}`,
+  noReading: 'No picture from the camera yet',
+  watching: 'Watching',
+  opened: 'Door opened!',
+  problems: {
+    denied: 'Camera access needed for door detection.',
+    missing: 'This device has no front camera, so the door trigger is off.',
+    busy: 'Another app is using the camera, so the door trigger is off.',
+    needsHttps: 'The camera needs https. Open the board at an https address to use the door trigger.',
+  },
+};

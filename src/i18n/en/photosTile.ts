@@ -1,0 +1,1 @@
+export const photoTileWords = { title: 'Photos', invite: 'Choose family photos' };

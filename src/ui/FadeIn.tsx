@@ -1,0 +1,13 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { Animated, StyleSheet } from 'react-native';
+import { useReducedMotion } from './motion';
+
+/** Fills its parent, unseen until `shown`. */
+export function FadeIn({ shown, children }: { shown: boolean; children: ReactNode }): ReactNode {
+  const [opacity] = useState(() => new Animated.Value(0));
+  const duration = useReducedMotion() ? 0 : 900;
+  useEffect(() => {
+    if (shown) Animated.timing(opacity, { toValue: 1, duration, useNativeDriver: true }).start();
+  }, [opacity, shown, duration]);
+  return <Animated.View style={[StyleSheet.absoluteFill, { opacity }]}>{children}</Animated.View>;
+}
