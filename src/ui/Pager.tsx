@@ -10,6 +10,7 @@ const MIDDLE = 1;
 export function Pager({ page, onChange, renderPage }: PagerProps): ReactNode {
   const pager = useRef<PagerView>(null);
   const landed = useRef(MIDDLE);
+  const resting = useRef(true);
   // The neighbours can wait until the page itself is on screen. Until then each slot keeps what it showed.
   const settled = useDeferredValue(page);
 
@@ -18,15 +19,23 @@ export function Pager({ page, onChange, renderPage }: PagerProps): ReactNode {
     landed.current = MIDDLE;
   }, [page]);
 
+  // Android names the new page and then comes to rest. iOS can come to rest first.
+  function turnIfLanded(): void {
+    if (resting.current && landed.current !== MIDDLE) onChange(page + landed.current - MIDDLE);
+  }
+
   return (
     <PagerView
       ref={pager}
       style={styles.fill}
       initialPage={MIDDLE}
-      onPageSelected={({ nativeEvent }) => void (landed.current = nativeEvent.position)}
+      onPageSelected={({ nativeEvent }) => {
+        landed.current = nativeEvent.position;
+        turnIfLanded();
+      }}
       onPageScrollStateChanged={({ nativeEvent }) => {
-        if (nativeEvent.pageScrollState === 'idle' && landed.current !== MIDDLE)
-          onChange(page + landed.current - MIDDLE);
+        resting.current = nativeEvent.pageScrollState === 'idle';
+        turnIfLanded();
       }}
     >
       {SLOTS.map((slot) => (
