@@ -38,7 +38,6 @@ async function main(): Promise<void> {
   await tab(page, 'Lists').click();
   await picture('lists');
   await goHome(page);
-  await page.reload();
   await picture('home');
   await page.clock.fastForward('06:00');
   await picture('slide-show');

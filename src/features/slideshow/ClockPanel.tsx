@@ -20,11 +20,13 @@ export const ClockPanel = observer(function ClockPanel({
 }): ReactNode {
   const { minute } = useBoard().clock;
   const { wording, today } = useLocale();
-  const { dp, gap, half, insets, pad, portrait, radius } = useTheme();
+  const { dp, gap, half, insets, pad, portrait, radius, target } = useTheme();
   const { digits, period } = wording.clock(minute);
   const corner = Math.floor(minutesOf(minute) / MINUTES_A_CORNER) % 4;
   const place = {
     padding: dp(28) + Math.max(insets.top, insets.left, insets.right, insets.bottom),
+    // Clear of the arrows.
+    ...(!large && !portrait && { marginHorizontal: target - dp(20) }),
     justifyContent: corner < 2 ? 'flex-end' : 'flex-start',
     alignItems: corner % 3 === 0 ? 'flex-start' : 'flex-end',
   } as const;
