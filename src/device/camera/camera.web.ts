@@ -31,7 +31,11 @@ export const camera: Camera = {
       .catch((error: Error) => PROBLEMS[error.name] ?? 'busy');
     if (typeof stream === 'string') return stream;
 
-    const video = Object.assign(document.createElement('video'), { muted: true, playsInline: true, srcObject: stream });
+    const video: HTMLVideoElement = Object.assign(document.createElement('video'), {
+      muted: true,
+      playsInline: true,
+      srcObject: stream,
+    });
     const canvas = Object.assign(document.createElement('canvas'), { width: SIDE, height: SIDE });
     const context = canvas.getContext('2d', { willReadFrequently: true });
     const sampling = setInterval(() => {
