@@ -6,8 +6,8 @@ const shopping = (page) => button(page, /^Shopping/).click();
 
 test('check 1: a fresh Home has empty list tiles', async ({ page, open }) => {
   await open();
-  await expect(button(page, 'Shopping: Nothing to buy')).toBeVisible();
-  await expect(button(page, 'To-Do: Nothing to do')).toBeVisible();
+  await expect(button(page, /^Shopping: Nothing to buy/)).toBeVisible();
+  await expect(button(page, /^To-Do: Nothing to do/)).toBeVisible();
 });
 
 test('check 4: the Milk key raises an open “Milk ×1” and adds no duplicate', async ({ page, open }) => {

@@ -28,7 +28,10 @@ const ListTile = observer(function ListTile({ list, ...size }: TileSize & { list
     rowsThatFit(theme, open.length, roomIn(theme, size).height, theme.fonts.body.lineHeight + row.marginBottom),
   );
   const hidden = open.length - shown.length;
-  const said = open.length === 0 ? [say.none[list]] : [...shown.map(briefly), ...(hidden ? [words.more(hidden)] : [])];
+  const said =
+    open.length === 0
+      ? [say.none[list], say.invite]
+      : [open.length, ...shown.map(briefly), ...(hidden ? [words.more(hidden)] : [])];
   return (
     <Tile
       {...size}

@@ -11,8 +11,8 @@ async function openShopping(...listItems) {
 
 test('check 1: a fresh Home has empty list tiles', async () => {
   await openApp();
-  expect(control('button', 'Shopping: Nothing to buy')).toBeOnTheScreen();
-  expect(control('button', 'To-Do: Nothing to do')).toBeOnTheScreen();
+  expect(control('button', /^Shopping: Nothing to buy/)).toBeOnTheScreen();
+  expect(control('button', /^To-Do: Nothing to do/)).toBeOnTheScreen();
 });
 
 test('check 4: the Milk key raises an open “Milk ×1” and adds no duplicate', async () => {
