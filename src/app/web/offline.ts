@@ -1,7 +1,9 @@
-import { observable, runInAction, when } from 'mobx';
+import { observable, reaction, runInAction, when } from 'mobx';
 import type { Board } from '../../board/board';
 
 const CHECK_MS = 6 * 3_600_000;
+/** The slide show loads its code as it starts, and a worker that is answering requests holds back its successor. */
+const SETTLE_MS = 4000;
 
 /** Makes the board start with no server, and takes an update only when nobody would notice. Returns its stop. */
 export function keepOffline(board: Board): () => void {
@@ -30,14 +32,18 @@ export function keepOffline(board: Board): () => void {
     .catch((error: unknown) => console.warn('The board cannot start offline', error));
 
   const { presence, records } = board;
-  const stopWaiting = when(
-    () => update.get() !== null && presence.idle && presence.drafts === 0 && records.timers.all.length === 0,
-    () => {
+  const isCalm = (): boolean => presence.idle && presence.drafts === 0 && records.timers.all.length === 0;
+  const reloadWhenCalm = (): void => void when(isCalm, () => location.reload());
+  const stopWaiting = reaction(
+    () => isCalm() && update.get(),
+    (worker) => {
+      if (!worker) return;
       // Another tab may have switched to the update already.
-      if (update.get()?.state !== 'installed') return location.reload();
-      workers.addEventListener('controllerchange', () => location.reload());
-      update.get()?.postMessage({ type: 'SKIP_WAITING' });
+      if (worker.state !== 'installed') return reloadWhenCalm();
+      workers.addEventListener('controllerchange', reloadWhenCalm, { once: true });
+      worker.postMessage({ type: 'SKIP_WAITING' });
     },
+    { delay: SETTLE_MS },
   );
   return () => {
     stopWaiting();
