@@ -55,6 +55,7 @@ export class Door {
     this.watch = null;
     const watcher = {
       onSample: (cells: Cells) => this.judge(cells),
+      onReexpose: () => void (this.watch = null),
       onLost: (problem: CameraProblem) => this.giveUp(problem),
     };
     const outcome = await this.board.use('camera', (camera) => camera.start(watcher));

@@ -15,13 +15,15 @@ import type { Camera, Watcher } from './types';
 const POINTS = 6;
 /** Exposure settles for this many samples before it is locked, all within the detector's warm-up. */
 const SETTLE_SAMPLES = 3;
-/** A picture that has stayed near white for a minute could show no rise, so exposure starts afresh. */
-const WASHED_OUT = { level: 215, samples: 120 };
+/** A picture that stays near black or white for a minute could hide a rise, so exposure starts afresh, once. */
+const EXTREME = { black: 24, white: 215, samples: 120 };
+/** The other interruptions end by themselves, or do not concern video. */
+const TAKEN = ['video-device-in-use-by-another-client', 'video-device-not-available-with-multiple-foreground-apps'];
 
 let rig: { session: CameraSession; controller: CameraController | undefined } | null = null;
 let watcher: Watcher | null = null;
 let samples = 0;
-let washedOut = 0;
+let extreme = 0;
 
 /** Auto-exposure cancels a step of light. The detector also works unlocked, so a refusal is ignored. */
 async function lockExposure(controller: CameraController): Promise<void> {
@@ -33,8 +35,12 @@ async function lockExposure(controller: CameraController): Promise<void> {
 
 function deliver(cells: number[]): void {
   const controller = rig?.controller;
-  washedOut = cells.every((cell) => cell > WASHED_OUT.level) ? washedOut + 1 : 0;
-  if (washedOut === WASHED_OUT.samples) samples = washedOut = 0;
+  const level = cells.reduce((sum, cell) => sum + cell, 0) / cells.length;
+  extreme = level < EXTREME.black || level > EXTREME.white ? extreme + 1 : 0;
+  if (extreme === EXTREME.samples) {
+    samples = 0;
+    watcher?.onReexpose();
+  }
   samples++;
   if (samples === 1) controller?.resetFocus().catch(() => {});
   if (samples === SETTLE_SAMPLES && controller) lockExposure(controller).catch(() => {});
@@ -85,10 +91,10 @@ async function build(): Promise<typeof rig> {
   provider.createRuntimeForThread(output.thread).setOnFrameCallback(output, onFrame);
   const session = await VisionCamera.createCameraSession(false);
   session.addOnErrorListener(() =>
-    watcher?.onLost(VisionCamera.cameraPermissionStatus === 'authorized' ? 'busy' : 'denied'),
+    watcher?.onLost(VisionCamera.cameraPermissionStatus === 'authorized' ? 'stopped' : 'denied'),
   );
   session.addOnInterruptionStartedListener((reason) => {
-    if (reason === 'video-device-in-use-by-another-client') watcher?.onLost('busy');
+    if (TAKEN.includes(reason)) watcher?.onLost('busy');
   });
   const [controller] = await session.configure(
     [{ input, outputs: [{ output, mirrorMode: 'off' }], constraints: [{ resolutionBias: output }] }],
@@ -105,7 +111,7 @@ export const camera: Camera = {
     rig ??= await build();
     if (!rig) return 'missing';
     watcher = next;
-    samples = washedOut = 0;
+    samples = extreme = 0;
     await rig.session.start();
     return 'started';
   },

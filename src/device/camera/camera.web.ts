@@ -49,7 +49,7 @@ export const camera: Camera = {
       video.srcObject = null;
     };
     // A track ends by itself when permission is withdrawn or the camera goes away.
-    stream.getTracks().forEach((track) => track.addEventListener('ended', () => watcher.onLost('denied')));
+    stream.getTracks().forEach((track) => track.addEventListener('ended', () => watcher.onLost('stopped')));
     await video.play();
     return 'started';
   },

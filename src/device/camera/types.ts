@@ -1,10 +1,12 @@
 import type { Cells } from '../../domain/door/detector';
 
-export type CameraProblem = 'denied' | 'missing' | 'busy' | 'needsHttps';
+export type CameraProblem = 'denied' | 'missing' | 'busy' | 'stopped' | 'needsHttps';
 
 export interface Watcher {
   /** Twice a second. Only these few numbers leave the camera's code; no frame is kept. */
   onSample(cells: Cells): void;
+  /** Exposure is about to change, so the next samples cannot be compared with earlier ones. */
+  onReexpose(): void;
   /** The camera has stopped by itself. */
   onLost(problem: CameraProblem): void;
 }

@@ -17,6 +17,7 @@ export const doorWords = {
     denied: 'Camera access needed for door detection.',
     missing: 'This device has no front camera, so the door trigger is off.',
     busy: 'Another app is using the camera, so the door trigger is off.',
+    stopped: 'The camera stopped, so the door trigger is off. Check that it is connected and allowed.',
     needsHttps: 'The camera needs https. Open the board at an https address to use the door trigger.',
   },
 };
