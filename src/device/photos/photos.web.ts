@@ -1,10 +1,9 @@
 import { openDB, type IDBPDatabase } from 'idb';
-import { LONGEST_SIDE, thumbnailName } from '../../domain/records/photos';
+import { LONGEST_SIDE, THUMBNAIL_SIDE, thumbnailName } from '../../domain/records/photos';
 import { chooseFiles } from '../files/chooser.web';
 import type { Photos } from './types';
 
 const FILES = 'files';
-const THUMBNAIL_SIDE = 480;
 
 /** Opened for each use, since browsers drop idle connections. */
 async function stored<T>(job: (db: IDBPDatabase) => Promise<T>): Promise<T> {

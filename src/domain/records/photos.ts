@@ -19,3 +19,4 @@ export const photoFiles = (photo: Photo): string[] => [photo.localUri, thumbnail
 
 export const MOST_PHOTOS = 2000;
 export const LONGEST_SIDE = 2048;
+export const THUMBNAIL_SIDE = 480;
