@@ -1,5 +1,6 @@
 import { aPerson, anEvent } from '../test/records';
 import { button, expect, goHome, tab, test } from './support/board';
+import { scan } from './support/qr';
 
 const checkbox = (page, name) => page.getByRole('checkbox', { name, exact: true });
 const textbox = (page, name) => page.getByRole('textbox', { name, exact: true });
@@ -18,7 +19,7 @@ const WEEK = [
   { day: 14, dinner: 'Roast chicken', cat: 'Ana' },
 ];
 
-test('one family’s week: plan dinners, take turns and skip a holiday', async ({ page, open }) => {
+test('one family’s week: plan dinners, shop from the code, take turns and skip a holiday', async ({ page, open }) => {
   await open({
     now: '2027-03-08T08:00:00Z',
     people: [aPerson('Ana', 'pink'), aPerson('Leo', 'green')],
@@ -33,7 +34,8 @@ test('one family’s week: plan dinners, take turns and skip a holiday', async (
   }
 
   await test.step('plan the dinners', async () => {
-    await press(page, 'Settings');
+    await press(page, /^Shopping/);
+    await press(page, 'Milk');
     await tab(page, 'Dinners').click();
     await press(page, 'Our dishes');
     for (const [name, ingredients] of [
@@ -55,6 +57,22 @@ test('one family’s week: plan dinners, take turns and skip a holiday', async (
       }
       await expect(button(page, new RegExp(` ${day} Mar: ${dinner}`))).toBeVisible();
     }
+  });
+
+  await test.step('shop from the code', async () => {
+    await press(page, 'Add to shopping');
+    await checkbox(page, 'Olive oil').click();
+    await press(page, 'Add 6 items', 'Show list', 'Show QR code');
+    const [, ...lines] = (await scan(page)).split('\n');
+    expect(lines.map((line) => line.toLowerCase()).sort()).toEqual([
+      '• 500 g mince',
+      '• cod',
+      '• crème fraîche',
+      '• milk ×2',
+      '• onions ×3',
+    ]);
+    await press(page, 'Tick everything sent');
+    await expect(checkbox(page, 'Milk ×2')).toBeChecked();
   });
 
   await test.step('set up the chores', async () => {

@@ -74,7 +74,8 @@ for (const { name, size, themeMode, text } of VIEWS) {
     await visit();
     await visit(/11 Mar: Fish pie/);
     await visit('Move');
-    await visit('Close', 'Cancel', 'Our dishes');
+    await visit('Close', 'Cancel', 'Add to shopping');
+    await visit('Cancel', 'Our dishes');
     await visit(/^Edit Fish pie/);
   });
 }

@@ -51,6 +51,15 @@ test('ten rapid taps on one key give one row of ten', async ({ page, open }) => 
   await expect(page.getByRole('checkbox')).toHaveAccessibleName('Milk ×10');
 });
 
+test('pasting the share text gives back the same list', async ({ page, open }) => {
+  await open();
+  await shopping(page);
+  await page.getByRole('textbox', { name: 'Add item' }).focus();
+  await page.keyboard.insertText('Shopping list\r\n• Milk ×2\r\n• 2 for 1 crisps');
+  await expect(page.getByRole('checkbox')).toHaveText(['Milk ×2', '2 for 1 crisps ×1']);
+  await expect(page.getByRole('textbox', { name: 'Add item' })).toBeEmpty();
+});
+
 for (const [name, size] of Object.entries(SIZES)) {
   test(`Lists and the Shortcut Editor fit the ${name} screen`, async ({ page, open }) => {
     await page.setViewportSize(size);

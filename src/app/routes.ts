@@ -52,6 +52,7 @@ export const GUARDED: ReadonlySet<RouteName> = new Set([
   'Calendars',
   'People',
   'Photos',
+  'Aisles',
   'ChoreSetup',
   'ChildLock',
 ]);

@@ -1,4 +1,5 @@
-import { createContext, useContext, useLayoutEffect } from 'react';
+import { computed } from 'mobx';
+import { createContext, useContext, useLayoutEffect, useMemo, type DependencyList } from 'react';
 import type { Board, StoreClass } from './board';
 
 export const BoardContext = createContext<Board | null>(null);
@@ -15,4 +16,10 @@ export const useStore = <S>(Store: StoreClass<S>): S => useBoard().get(Store);
 export function useDraft(unsaved: boolean): void {
   const { presence } = useBoard();
   useLayoutEffect(() => (unsaved ? presence.holdDraft() : undefined), [presence, unsaved]);
+}
+
+/** For an observer that should redraw only when this one value changes, and not whenever its sources do. */
+export function useComputed<T>(derive: () => T, dependencies: DependencyList): T {
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- The caller lists them.
+  return useMemo(() => computed(derive), dependencies).get();
 }

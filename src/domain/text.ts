@@ -29,7 +29,18 @@ export const oneLine = (text: string): string => text.replace(/[\s\p{Cc}]+/gu, '
 /** Two texts name the same thing when their keys are equal. */
 export const matchKey = (text: string): string => oneLine(text).toLowerCase().normalize('NFC');
 
+/** For finding things: "creme" finds "Crème". */
+export const searchKey = (text: string): string =>
+  matchKey(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '');
+
 export function checkText(text: string, limit: number): TextProblem | null {
   if (text.trim() === '') return { code: 'empty' };
   return isLongerThan(text, limit) ? { code: 'tooLong', limit } : null;
 }
+
+// Hermes has it, but React Native's types leave it out.
+declare const TextEncoder: new () => { encode(text: string): Uint8Array };
+
+export const utf8 = (text: string): Uint8Array => new TextEncoder().encode(text);

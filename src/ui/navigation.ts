@@ -25,6 +25,8 @@ export interface Pages {
   Import: NoParams;
   Calendars: NoParams;
   ShortcutEditor: NoParams;
+  Aisles: NoParams;
+  Purchases: NoParams;
   ChoreSetup: NoParams;
   ChoreEditor: { id?: string };
   Dishes: NoParams;

@@ -1,5 +1,6 @@
 import { seed, testBoard } from '../../../test/board';
 import { aDinner, aDish } from '../../../test/kitchen';
+import { anItem } from '../../../test/records';
 import { daysFrom } from '../../domain/dates';
 import { Dinners } from './dinners';
 import { Dishes } from './dishes';
@@ -15,6 +16,7 @@ async function kitchen(records = {}) {
     dinners: board.get(Dinners),
     dishes: board.get(Dishes),
     menu: () => [WED, THU, FRI].map((day) => board.records.dinners.get(day)?.name ?? '-').join(),
+    shopping: () => board.records.listItems.all.map(({ text, quantity }) => `${text} ×${quantity}`).sort(),
   };
 }
 
@@ -74,6 +76,28 @@ test('only 120 dinners are kept, and planning under a wrong clock leaves this we
   expect(board.records.dinners.all).toHaveLength(120);
   expect(board.records.dinners.get('2000-01-01').name).toBe('Pie');
   expect(menu()).toBe('Soup,-,-');
+});
+
+describe('adding to shopping', () => {
+  const planned = () => ({
+    dishes: [aDish('Soup', ['2 onions', 'Milk']), aDish('Tacos', ['Onions', '500 g mince'])],
+    dinners: [aDinner(WED, 'Soup'), aDinner(THU, 'Tacos'), aDinner(FRI, 'Leftovers')],
+  });
+
+  test('merges by the list’s own rule, and marks the dinners', async () => {
+    const { board, dinners, shopping } = await kitchen({ ...planned(), listItems: [anItem('milk')] });
+    await dinners.shopFor(dinners.mealsToShopFor([WED, THU, FRI]));
+    expect(shopping()).toEqual(['500 g mince ×1', 'milk ×2', expect.stringMatching(/^onions ×3$/i)]);
+    expect([WED, THU, FRI].map((day) => board.records.dinners.get(day).shopped)).toEqual([true, true, false]);
+  });
+
+  test('a list without room for all of it takes none', async () => {
+    const listItems = Array.from({ length: 199 }, (_, index) => anItem(`Thing ${index}`));
+    const { board, dinners, shopping } = await kitchen({ ...planned(), listItems });
+    expect((await dinners.shopFor(dinners.mealsToShopFor([WED]))).ok).toBe(false);
+    expect(shopping()).toHaveLength(199);
+    expect(board.records.dinners.get(WED).shopped).toBe(false);
+  });
 });
 
 describe('dishes', () => {

@@ -3,11 +3,13 @@ import { addDays, type CivilDate } from '../../domain/dates';
 import { DISH_LIMITS } from '../../domain/dinners/dishes';
 import { DINNERS_KEPT, ideasFrom, type Idea } from '../../domain/dinners/menu';
 import { forgotten } from '../../domain/history';
+import type { ListProblem } from '../../domain/lists/items';
 import { nextPosition } from '../../domain/order';
 import type { Dinner } from '../../domain/records/dinners';
 import { checkText, matchKey, oneLine, type TextProblem } from '../../domain/text';
 import { dinnerWords as say } from '../../i18n/en/dinners';
 import type { Board, Outcome, Writes } from '../board';
+import { Lists } from '../lists/lists';
 import { Bin } from '../safety/bin';
 import { Dishes } from './dishes';
 
@@ -71,6 +73,18 @@ export class Dinners {
   copyWeekBefore(days: readonly CivilDate[]): Promise<Outcome> {
     const deed = { name: say.copyLastWeek, table: 'dinners', message: say.copied } as const;
     return this.board.get(Bin).undoable<never>(deed, (writes) => this.keep(writes, this.copyable(days)));
+  }
+
+  /** Adds the meals' ingredients to the shopping list, all or none, and notes that those dinners are seen to. */
+  shopFor(meals: readonly Meal[]): Promise<Outcome<ListProblem>> {
+    const lines = meals.flatMap(({ ingredients }) => ingredients);
+    return this.board.commit<ListProblem>((writes) => {
+      for (const { dinner, ingredients } of meals) {
+        const current = this.on(dinner.id);
+        if (current && ingredients.length > 0) writes.put('dinners', { ...current, shopped: true });
+      }
+      return this.board.get(Lists).write(writes, 'shopping', lines);
+    });
   }
 
   clear({ id, name }: Dinner): Promise<Outcome> {

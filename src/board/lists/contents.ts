@@ -1,9 +1,9 @@
 import { compareShallow, computed, makeObservable } from 'mobx';
-import { byPosition } from '../../domain/order';
+import { inListOrder } from '../../domain/lists/shown';
 import type { ListItem, ListName } from '../../domain/records/lists';
 import type { Board } from '../board';
 
-/** Each list in the order it was written. Home needs only this, so the commands live apart. */
+/** What is on each list. Home needs only this, so the commands live apart. */
 export class ListContents {
   constructor(private readonly board: Board) {
     const list = computed({ equals: compareShallow });
@@ -18,7 +18,11 @@ export class ListContents {
     return this.itemsOf('todo');
   }
 
+  open(list: ListName): ListItem[] {
+    return this[list].filter((item) => !item.done);
+  }
+
   private itemsOf(list: ListName): ListItem[] {
-    return byPosition(this.board.records.listItems.all.filter((item) => item.list === list));
+    return inListOrder(this.board.records.listItems.all.filter((item) => item.list === list));
   }
 }

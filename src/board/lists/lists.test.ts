@@ -1,6 +1,7 @@
 import { seed, testBoard } from '../../../test/board';
 import { anItem } from '../../../test/records';
 import { Lists } from './lists';
+import { Rows } from './rows';
 import { Shortcuts } from './shortcuts';
 
 async function done(command) {
@@ -12,13 +13,17 @@ test('a ticked row keeps its place for 600 ms, and reopened it joins its open tw
   const { board } = await testBoard();
   await done(seed(board, { listItems: [anItem('Milk'), anItem('Tea')] }));
   const lists = board.get(Lists);
-  const rows = () => lists.rows('shopping').map(({ text, quantity }) => `${text} ${quantity}`);
-  await done(lists.tick(lists.rows('shopping')[0]));
+  const rows = () =>
+    board
+      .get(Rows)
+      .of('shopping')
+      .map(({ text, quantity }) => `${text} ${quantity}`);
+  await done(lists.tick(board.get(Rows).of('shopping')[0]));
   expect(rows()).toEqual(['Milk 1', 'Tea 1']);
   await jest.advanceTimersByTimeAsync(600);
   expect(rows()).toEqual(['Tea 1', 'Milk 1']);
   await done(lists.add('shopping', 'milk'));
-  await done(lists.tick(lists.rows('shopping')[2]));
+  await done(lists.tick(board.get(Rows).of('shopping')[2]));
   expect(rows()).toEqual(['Tea 1', 'milk 2']);
 });
 

@@ -1,58 +1,84 @@
-import { action, makeObservable, observableRef } from 'mobx';
-import { LIST_LIMITS, added, openMatch, withMore, type ListProblem } from '../../domain/lists/items';
+import { MINUTE_MS } from '../../domain/dates';
+import { entryAsSent, entryFrom, single, type Entry } from '../../domain/lists/entry';
+import { LIST_LIMITS, added, openByName, ticked, withMore } from '../../domain/lists/items';
+import type { Line, ListProblem } from '../../domain/lists/items';
+import { linesIn } from '../../domain/lists/paste';
 import type { ListItem, ListName } from '../../domain/records/lists';
-import { checkText, oneLine } from '../../domain/text';
+import { checkText, matchKey, oneLine } from '../../domain/text';
 import { listWords as say } from '../../i18n/en/lists';
 import type { Board, Outcome, Writes } from '../board';
 import { Bin } from '../safety/bin';
+import { Aisles } from './aisles';
 import { ListContents } from './contents';
+import { Purchases } from './purchases';
+import { Rows } from './rows';
 
-/** Rows hold their places this long after a tick, so that a double tap cannot tick a neighbour. */
-const SETTLE_MS = 600;
+/** A tick taken back this soon was a slip, and not a purchase. */
+const SLIP_MS = 10 * MINUTE_MS;
 
+export interface ItemEdit extends Partial<Pick<ListItem, 'personId' | 'dueDate'>> {
+  readonly text: string;
+  /** Set when the family has chosen another aisle for it. */
+  readonly aisleId?: string;
+}
+
+/** Adds, ticks, changes and deletes items. */
 export class Lists {
-  /** For rows ticked a moment ago: whether each still sits among the done ones. */
-  private held: ReadonlyMap<string, boolean> = new Map();
-  private timeout: ReturnType<typeof setTimeout> | undefined;
+  constructor(private readonly board: Board) {}
 
-  constructor(private readonly board: Board) {
-    makeObservable<Lists, 'held' | 'hold'>(this, { held: observableRef, hold: action });
-    board.onClose(() => clearTimeout(this.timeout));
+  /** Typed or pasted text. Several lines are several items, added together or not at all. */
+  async add(list: ListName, typed: string): Promise<Outcome<ListProblem>> {
+    const lines = linesIn(typed, Object.values(say.shareTitles));
+    if ('code' in lines) return { ok: false, problem: lines };
+    const plan = (writes: Writes): ListProblem | void => this.write(writes, list, lines);
+    if (lines.length <= 1) return this.board.commit(plan);
+    const message = say.added(lines.length, list);
+    return this.board.get(Bin).undoable({ name: message, table: 'listItems', message }, plan);
   }
 
-  /** Open items, then done ones. */
-  rows(list: ListName): ListItem[] {
-    const items = this.items(list);
-    const sunk = (item: ListItem): boolean => this.held.get(item.id) ?? item.done;
-    return [...items.filter((item) => !sunk(item)), ...items.filter(sunk)];
+  /** A key's label or a suggestion, which is a name whatever it looks like. */
+  addGrocery(text: string, quantity = 1): Promise<Outcome<ListProblem>> {
+    return this.board.commit<ListProblem>((writes) => this.put(writes, 'shopping', [{ text, quantity }]));
   }
 
-  add(list: ListName, typed: string): Promise<Outcome<ListProblem>> {
-    return this.board.commit<ListProblem>((writes) => {
-      const result = added(this.items(list), list, typed, this.board.clock.now());
-      return 'code' in result ? result : writes.put('listItems', result);
-    });
+  /** Adds lines as part of a plan. */
+  write(writes: Writes, list: ListName, lines: readonly Line[]): ListProblem | void {
+    const { listItems, shortcutKeys, purchases } = this.board.records;
+    const texts = [...listItems.all, ...purchases.all].map(({ text }) => text);
+    // A name that the family has spelt out before, such as "4 Seasons", is not a quantity.
+    const names = new Set([...texts, ...shortcutKeys.all.map(({ label }) => label)].filter(isNumbered).map(matchKey));
+    const read = (line: Line): Entry => {
+      if (typeof line !== 'string') return list === 'todo' ? single(line.sent) : entryAsSent(line.sent);
+      return list === 'todo' || names.has(matchKey(line)) ? single(line) : entryFrom(line);
+    };
+    return this.put(writes, list, lines.map(read));
   }
 
   /** Sets the opposite of what the row showed, so that both taps of a quick double tap agree. */
-  async tick({ id, done }: ListItem): Promise<Outcome> {
-    clearTimeout(this.timeout);
-    this.hold(new Map([[id, done], ...this.held]));
-    const doneAt = done ? null : this.board.clock.now();
-    const outcome = await this.update(id, (item) => ({ ...item, done: !done, doneAt }));
-    clearTimeout(this.timeout);
-    this.timeout = setTimeout(() => this.hold(new Map()), SETTLE_MS);
-    return outcome;
+  tick({ id, done }: ListItem): Promise<Outcome> {
+    const now = this.board.clock.now();
+    return this.board.get(Rows).holding(id, done, () =>
+      this.update(id, (item, writes) => {
+        if (item.done !== done) return item;
+        if (!done || Math.abs(now - (item.doneAt ?? 0)) < SLIP_MS)
+          this.board.get(Purchases).count(writes, [item], done ? -1 : 1);
+        return ticked(item, done ? null : now);
+      }),
+    );
   }
 
   changeQuantity(id: string, more: number): Promise<Outcome> {
     return this.update(id, (item) => withMore(item, more));
   }
 
-  async rename(id: string, typed: string): Promise<Outcome<ListProblem>> {
+  async edit(id: string, { text: typed, aisleId, ...plans }: ItemEdit): Promise<Outcome<ListProblem>> {
     const text = oneLine(typed);
     const problem = checkText(text, LIST_LIMITS.text);
-    return problem ? { ok: false, problem } : this.update(id, (item) => ({ ...item, text }));
+    if (problem) return { ok: false, problem };
+    return this.update(id, (item, writes) => {
+      if (aisleId) this.board.get(Aisles).choose(writes, text, aisleId);
+      return { ...item, ...plans, text };
+    });
   }
 
   remove(item: ListItem): Promise<Outcome> {
@@ -75,25 +101,24 @@ export class Lists {
     return this.board.get(ListContents)[list];
   }
 
-  private hold(held: ReadonlyMap<string, boolean>): void {
-    this.held = held;
+  private put(writes: Writes, list: ListName, entries: readonly Entry[]): ListProblem | void {
+    const result = added(this.items(list), list, entries, this.board.clock.now());
+    return 'code' in result ? result : result.forEach((item) => writes.put('listItems', item));
   }
 
   /** An item that is reopened or renamed onto another open one joins it. */
-  private update(id: string, change: (item: ListItem) => ListItem): Promise<Outcome> {
-    return this.board.commit<never>((writes: Writes) => {
+  private update(id: string, change: (item: ListItem, writes: Writes) => ListItem): Promise<Outcome> {
+    return this.board.commit<never>((writes) => {
       const old = this.board.records.listItems.get(id);
       if (!old) return;
-      const item = change(old);
+      const item = change(old, writes);
       const mayJoin = !item.done && (old.done || old.text !== item.text);
       const twin =
-        mayJoin &&
-        openMatch(
-          this.items(item.list).filter((other) => other.id !== id),
-          item.text,
-        );
+        mayJoin && openByName(this.items(item.list).filter((other) => other !== old)).get(matchKey(item.text));
       writes.put('listItems', twin ? withMore(twin, item.quantity) : item);
       if (twin) writes.remove('listItems', id);
     });
   }
 }
+
+const isNumbered = (text: string): boolean => /^\d/.test(text);

@@ -18,8 +18,8 @@ export class Shortcuts {
     return byPosition(this.board.records.shortcutKeys.all);
   }
 
-  /** Adds a key, or renames the one with this id. */
-  save(typed: string, id = newId()): Promise<Outcome<ListProblem>> {
+  /** Adds a key, or changes the one with this id. With no icon, a key's picture follows its label. */
+  save(typed: string, id = newId(), icon: string | null = null): Promise<Outcome<ListProblem>> {
     return this.board.commit<ListProblem>((writes) => {
       const label = oneLine(typed);
       const problem = checkText(label, LIST_LIMITS.label);
@@ -28,7 +28,7 @@ export class Shortcuts {
         return { code: 'duplicate' };
       const old = this.board.records.shortcutKeys.get(id);
       if (!old && this.all.length >= LIST_LIMITS.keys) return { code: 'keysFull' };
-      writes.put('shortcutKeys', { id, icon: null, position: nextPosition(this.all), ...old, label });
+      writes.put('shortcutKeys', { id, label, icon, position: old?.position ?? nextPosition(this.all) });
     });
   }
 

@@ -1,3 +1,4 @@
+import { linesOf, withoutBullet } from '../lists/entry';
 import type { Dish } from '../records/dinners';
 import { checkText, isLongerThan, matchKey, oneLine, type TextProblem } from '../text';
 
@@ -22,14 +23,12 @@ export const draftOfDish = ({ name, ingredients }: Omit<Dish, 'id'>): DishDraft 
   ingredients: ingredients.join('\n'),
 });
 
-/** Lines pasted from a recipe lose their bullets. */
-const linesOf = (text: string): string[] =>
-  text.split(/\r\n|[\r\n]/).map((line) => oneLine(line).replace(/^(?:[•▢☐]\s*|[-–*](?: |$))/, ''));
+const ingredientsIn = (text: string): string[] => linesOf(text).map(withoutBullet);
 
 export const dishFrom = (id: string, draft: DishDraft): Dish => ({
   id,
   name: oneLine(draft.name),
-  ingredients: linesOf(draft.ingredients).filter(Boolean),
+  ingredients: ingredientsIn(draft.ingredients).filter(Boolean),
 });
 
 export function checkDish(id: string, draft: DishDraft, dishes: readonly Dish[]): DishProblem | null {
@@ -41,7 +40,7 @@ export function checkDish(id: string, draft: DishDraft, dishes: readonly Dish[])
   if (others.length === dishes.length && dishes.length >= DISH_LIMITS.dishes) {
     return { code: 'full', limit: DISH_LIMITS.dishes };
   }
-  const lines = linesOf(draft.ingredients);
+  const lines = ingredientsIn(draft.ingredients);
   if (lines.filter(Boolean).length > DISH_LIMITS.ingredients) {
     return { code: 'tooManyIngredients', limit: DISH_LIMITS.ingredients };
   }

@@ -1,6 +1,13 @@
 import fc from 'fast-check';
 import { anItem } from '../../../test/records';
+import { oneLine } from '../text';
+import { single } from './entry';
 import { added } from './items';
+
+function addOne(items, list, typed) {
+  const result = added(items, list, [single(oneLine(typed))], 0);
+  return result[0] ?? result;
+}
 
 const SPELLINGS = [
   ['Milk', ' milk ', 'MILK'],
@@ -10,7 +17,7 @@ const SPELLINGS = [
 
 const addAll = (list, texts) =>
   texts.reduce((items, text) => {
-    const item = added(items, list, text, 0);
+    const item = addOne(items, list, text);
     return [...items.filter(({ id }) => id !== item.id), item];
   }, []);
 
@@ -32,12 +39,12 @@ test('shopping merges every spelling into its first, up to 99, and to-dos never 
 
 test('a full list refuses a new item but still raises a quantity, up to 99', () => {
   const items = Array.from({ length: 200 }, (_, index) => anItem(`Item ${index}`, { quantity: index ? 1 : 99 }));
-  expect(added(items, 'shopping', 'Jam', 0)).toEqual({ code: 'full' });
-  expect(added(items, 'shopping', 'item 7', 0)).toMatchObject({ text: 'Item 7', quantity: 2 });
-  expect(added(items, 'shopping', 'item 0', 0)).toMatchObject({ quantity: 99 });
+  expect(addOne(items, 'shopping', 'Jam')).toEqual({ code: 'full' });
+  expect(addOne(items, 'shopping', 'item 7')).toMatchObject({ text: 'Item 7', quantity: 2 });
+  expect(addOne(items, 'shopping', 'item 0')).toMatchObject({ quantity: 99 });
 });
 
 test('length counts characters as people see them', () => {
-  expect(added([], 'todo', '👩‍👩‍👧'.repeat(60), 0)).toHaveProperty('id');
-  expect(added([], 'todo', '👩‍👩‍👧'.repeat(61), 0)).toEqual({ code: 'tooLong', limit: 60 });
+  expect(addOne([], 'todo', '👩‍👩‍👧'.repeat(60))).toHaveProperty('id');
+  expect(addOne([], 'todo', '👩‍👩‍👧'.repeat(61))).toEqual({ code: 'tooLong', limit: 60 });
 });

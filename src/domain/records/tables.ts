@@ -12,7 +12,7 @@ import { settingsTables } from './settings';
 import { timerTables } from './timers';
 
 /** Raise this with every new table or field, and mark that table or field with `since`. */
-export const SCHEMA_VERSION = 2;
+export const SCHEMA_VERSION = 3;
 
 const definitions = {
   ...settingsTables,

@@ -1,9 +1,12 @@
+import Check from 'lucide-react-native/icons/check';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from '../../board/context';
+import type { Meal } from '../../board/dinners/dinners';
 import { Dishes } from '../../board/dinners/dishes';
 import type { CivilDate } from '../../domain/dates';
 import type { Dinner } from '../../domain/records/dinners';
@@ -23,9 +26,10 @@ interface DayRowProps {
   date: CivilDate;
   dinner: Dinner | undefined;
   onPlan: (date: CivilDate) => void;
+  onShop: (meals: readonly Meal[]) => void;
 }
 
-export const DayRow = observer(function DayRow({ date, dinner, onPlan }: DayRowProps): ReactNode {
+export const DayRow = observer(function DayRow({ date, dinner, onPlan, onShop }: DayRowProps): ReactNode {
   const dishes = useStore(Dishes);
   const { today, wording } = useLocale();
   const { target, phone } = useTheme();
@@ -73,6 +77,15 @@ export const DayRow = observer(function DayRow({ date, dinner, onPlan }: DayRowP
           )}
         </Column>
       </Press>
+      {dinner && !past && ingredients.length > 0 && (
+        <Button
+          iconOnly
+          kind={dinner.shopped ? 'plain' : 'secondary'}
+          icon={dinner.shopped ? Check : ShoppingCart}
+          label={say.shopFor(dinner.name)}
+          onPress={() => onShop([{ dinner, ingredients }])}
+        />
+      )}
       {dinner && !past && ingredients.length === 0 && (
         <Button
           iconOnly={phone}

@@ -1,10 +1,11 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Copy from 'lucide-react-native/icons/copy';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useBoard, useStore } from '../../board/context';
-import { Dinners } from '../../board/dinners/dinners';
+import { Dinners, type Meal } from '../../board/dinners/dinners';
 import { addDays, daysFrom, startOfWeek, type CivilDate } from '../../domain/dates';
 import { WEEKS_AROUND } from '../../domain/dinners/menu';
 import { dinnerWords as say } from '../../i18n/en/dinners';
@@ -17,6 +18,7 @@ import { Screen } from '../../ui/Screen';
 import { themedStyles } from '../../ui/theme';
 import { DayRow } from './DayRow';
 import { PlanDialog } from './PlanDialog';
+import { ShopDialog } from './ShopDialog';
 
 export const DinnersScreen = observer(function DinnersScreen(): ReactNode {
   const { records } = useBoard();
@@ -26,9 +28,11 @@ export const DinnersScreen = observer(function DinnersScreen(): ReactNode {
   const go = useGo();
   const [offset, setOffset] = useState(0);
   const [planning, setPlanning] = useState<CivilDate | null>(null);
+  const [shopping, setShopping] = useState<readonly Meal[] | null>(null);
 
   const week = daysFrom(addDays(startOfWeek(today, weekStart), offset * 7), 7);
   const toCome = week.filter((date) => date >= today);
+  const meals = dinners.mealsToShopFor(toCome);
 
   return (
     <Screen
@@ -47,7 +51,7 @@ export const DinnersScreen = observer(function DinnersScreen(): ReactNode {
     >
       <ScrollView contentContainerStyle={styles.week}>
         {week.map((date) => (
-          <DayRow key={date} date={date} dinner={records.dinners.get(date)} onPlan={setPlanning} />
+          <DayRow key={date} date={date} dinner={records.dinners.get(date)} onPlan={setPlanning} onShop={setShopping} />
         ))}
       </ScrollView>
       <Row gap="half" wrap style={styles.foot}>
@@ -55,8 +59,12 @@ export const DinnersScreen = observer(function DinnersScreen(): ReactNode {
           <Button icon={Copy} label={say.copyLastWeek} onPress={() => void dinners.copyWeekBefore(toCome)} />
         )}
         <Button icon={BookOpen} label={say.dishes} onPress={() => go.to('Dishes')} />
+        {meals.length > 0 && (
+          <Button kind="primary" icon={ShoppingCart} label={say.addToShopping} onPress={() => setShopping(meals)} />
+        )}
       </Row>
       {planning && <PlanDialog date={planning} week={week} onClose={() => setPlanning(null)} />}
+      {shopping && <ShopDialog meals={shopping} onClose={() => setShopping(null)} />}
     </Screen>
   );
 });

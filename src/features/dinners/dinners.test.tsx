@@ -1,4 +1,5 @@
-import { control, maybe, openApp, press, screen, tap, type } from '../../../test/app';
+import { fireEvent } from '@testing-library/react-native';
+import { control, maybe, openApp, press, screen, tap, type, wait } from '../../../test/app';
 import { aDinner, aDish } from '../../../test/kitchen';
 
 test('Dinners stays off Home until one is planned, and leaves when hidden', async () => {
@@ -16,6 +17,22 @@ test('Dinners stays off Home until one is planned, and leaves when hidden', asyn
   await tap('switch', 'Show Dinners');
   await tap('tab', 'Home');
   expect(maybe('button', /^Dinners/)).toBeNull();
+});
+
+test('a typed dinner gains ingredients, and what is not in the cupboard goes to shopping once', async () => {
+  const { board } = await openApp({ records: { dinners: [aDinner('2027-03-10', 'Soup')] } });
+  await press(/^Dinners/);
+  await press('Add ingredients: Soup');
+  await type('Ingredients', 'Leeks\nSalt');
+  await press('Save');
+  await press('Add to shopping');
+  await tap('checkbox', 'Salt');
+  fireEvent.press(control('button', 'Add 1 item'));
+  await press('Add 1 item');
+  await wait();
+  expect(board.records.listItems.all).toMatchObject([{ text: 'Leeks', quantity: 1 }]);
+  await press('Add to shopping: Soup');
+  expect(control('checkbox', 'Leeks')).not.toBeChecked();
 });
 
 test('a dish is picked in one tap, then moved to another day', async () => {

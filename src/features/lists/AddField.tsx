@@ -5,47 +5,67 @@ import { words } from '../../i18n/en/common';
 import { Row } from '../../ui/Box';
 import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/TextField';
+import { useTheme } from '../../ui/theme';
+
+/** Answers whether the text was stored. */
+type Store = (text: string) => Promise<boolean>;
 
 interface AddFieldProps {
   label: string;
   problem: string | null;
   onType: () => void;
-  /** Answers whether the text was stored. */
-  onAdd: (text: string) => Promise<boolean>;
+  onAdd: Store;
+  /** Takes several pasted lines at once. */
+  several?: boolean;
+  /** Goes under the field. `send` stores something in place of what was typed. */
+  children?: (typed: string, send: (store: Store) => void) => ReactNode;
 }
 
-export function AddField({ label, problem, onType, onAdd }: AddFieldProps): ReactNode {
+const MOST_ROWS = 4;
+
+export function AddField({ label, problem, onType, onAdd, several, children }: AddFieldProps): ReactNode {
+  const { fonts, target } = useTheme();
   const [text, setText] = useState('');
   const sending = useRef<string | null>(null);
   useDraft(text.trim() !== '');
 
-  async function add(): Promise<void> {
-    if (sending.current === text) return;
-    sending.current = text;
+  async function send(store: Store, sent = text): Promise<void> {
+    if (sending.current === sent) return;
+    sending.current = sent;
     // Whatever has been typed in the meantime stays.
-    if (await onAdd(text)) setText((now) => (now.startsWith(text) ? now.slice(text.length) : now));
+    if (await store(sent)) setText((now) => (now.startsWith(sent) ? now.slice(sent.length) : now));
     sending.current = null;
   }
   function type(next: string): void {
     setText(next);
     onType();
+    // Enter submits, so a first line break can only have been pasted.
+    if (next.trim().includes('\n') && !text.includes('\n')) void send(onAdd, next);
   }
 
+  // A one-line field would turn pasted line breaks into spaces, so this is a text area as high as its lines.
+  const { lineHeight } = fonts.body;
+  const paddingVertical = Math.max((target - lineHeight) / 2 - 2, 0);
+  const height = text.split('\n', MOST_ROWS).length * lineHeight + paddingVertical * 2 + 4;
   return (
-    <Row gap="half" style={{ alignItems: 'flex-start' }}>
-      <TextField
-        grow
-        hideLabel
-        label={label}
-        value={text}
-        problem={problem}
-        onChange={type}
-        onSubmitEditing={add}
-        submitBehavior="submit"
-        blurOnSubmit={false}
-        enterKeyHint="enter"
-      />
-      <Button kind="primary" iconOnly icon={Plus} label={words.add} onPress={add} />
-    </Row>
+    <>
+      <Row gap="half" style={{ alignItems: 'flex-start' }}>
+        <TextField
+          grow
+          hideLabel
+          label={label}
+          value={text}
+          problem={problem}
+          onChange={type}
+          onSubmitEditing={() => send(onAdd)}
+          submitBehavior="submit"
+          enterKeyHint="enter"
+          multiline={several}
+          style={several && { minHeight: height, height, lineHeight, paddingVertical }}
+        />
+        <Button kind="primary" iconOnly icon={Plus} label={words.add} onPress={() => send(onAdd)} />
+      </Row>
+      {children?.(text, send)}
+    </>
   );
 }

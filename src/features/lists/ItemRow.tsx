@@ -15,6 +15,7 @@ import { Icon } from '../../ui/Icon';
 import { Press } from '../../ui/Press';
 import { Text } from '../../ui/Text';
 import { themedStyles } from '../../ui/theme';
+import { Plans } from './Plans';
 
 export const ItemRow = memo(function ItemRow({
   item,
@@ -43,6 +44,7 @@ export const ItemRow = memo(function ItemRow({
           {label}
         </Text>
       </Press>
+      {!done && (item.dueDate ?? item.personId) && <Plans item={item} />}
       {counted && !done && (
         <>
           <Button

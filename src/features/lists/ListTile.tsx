@@ -2,13 +2,17 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useStore } from '../../board/context';
+import { useBoard, useStore } from '../../board/context';
 import { ListContents } from '../../board/lists/contents';
+import type { CivilDate } from '../../domain/dates';
 import { briefly } from '../../domain/lists/shown';
-import type { ListName } from '../../domain/records/lists';
+import type { ListItem, ListName } from '../../domain/records/lists';
 import { words } from '../../i18n/en/common';
 import { listTileWords as say } from '../../i18n/en/listsTile';
+import { Row } from '../../ui/Box';
+import { useLocale } from '../../ui/locale';
 import { useGo } from '../../ui/navigation';
+import { PersonBadge } from '../../ui/PersonBadge';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { More, Tile, roomIn, rowsThatFit, type TileSize } from '../../ui/Tile';
@@ -18,10 +22,45 @@ export const LIST_LOOKS = {
   todo: { icon: ListChecks, tone: 'teal' },
 } as const;
 
+const urgency = ({ dueDate }: ListItem, today: CivilDate): string | null =>
+  dueDate === null || dueDate > today ? null : dueDate < today ? say.overdue : words.today;
+
+const TileLine = observer(function TileLine({
+  item,
+  style,
+}: {
+  item: ListItem;
+  style: { marginBottom: number };
+}): ReactNode {
+  const { people } = useBoard().records;
+  const { fonts } = useTheme();
+  const urgent = urgency(item, useLocale().today);
+  const person = item.personId === null ? undefined : people.get(item.personId);
+  const plain = !urgent && !person;
+  const text = (
+    <Text lines={1} grow={!plain} style={plain && style}>
+      {briefly(item)}
+    </Text>
+  );
+  if (plain) return text;
+  return (
+    <Row gap="half" style={style}>
+      {text}
+      {urgent && (
+        <Text size="caption" weight="bold" tone="danger">
+          {urgent}
+        </Text>
+      )}
+      {person && <PersonBadge person={person} size={fonts.body.fontSize} />}
+    </Row>
+  );
+});
+
 const ListTile = observer(function ListTile({ list, ...size }: TileSize & { list: ListName }): ReactNode {
   const theme = useTheme();
   const go = useGo();
-  const open = useStore(ListContents)[list].filter((item) => !item.done);
+  const { today } = useLocale();
+  const open = useStore(ListContents).open(list);
   const row = { marginBottom: theme.dp(6) };
   const shown = open.slice(
     0,
@@ -31,7 +70,11 @@ const ListTile = observer(function ListTile({ list, ...size }: TileSize & { list
   const said =
     open.length === 0
       ? [say.none[list], say.invite]
-      : [open.length, ...shown.map(briefly), ...(hidden ? [words.more(hidden)] : [])];
+      : [
+          open.length,
+          ...shown.flatMap((item) => [briefly(item), urgency(item, today) ?? []].flat()),
+          ...(hidden ? [words.more(hidden)] : []),
+        ];
   return (
     <Tile
       {...size}
@@ -42,9 +85,7 @@ const ListTile = observer(function ListTile({ list, ...size }: TileSize & { list
       onPress={() => go.to('Lists', { list })}
     >
       {shown.map((item) => (
-        <Text key={item.id} lines={1} style={row}>
-          {briefly(item)}
-        </Text>
+        <TileLine key={item.id} item={item} style={row} />
       ))}
       <More count={hidden} />
       {open.length === 0 && (

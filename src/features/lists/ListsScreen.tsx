@@ -1,6 +1,8 @@
 import { useCallback, useContext, useState, type ReactNode } from 'react';
+import type { Outcome } from '../../board/board';
 import { useStore } from '../../board/context';
 import { Lists } from '../../board/lists/lists';
+import type { ListProblem } from '../../domain/lists/items';
 import { listProblem, listWords as say } from '../../i18n/en/lists';
 import { KeyboardContext } from '../../ui/activity';
 import { Column } from '../../ui/Box';
@@ -11,7 +13,9 @@ import { useTheme } from '../../ui/theme';
 import { AddField } from './AddField';
 import { Items } from './Items';
 import { Keyboard } from './Keyboard';
+import { ListActions } from './ListActions';
 import { LIST_LOOKS } from './ListTile';
+import { Suggestions } from './Suggestions';
 
 const TABS = (['shopping', 'todo'] as const).map((value) => ({
   value,
@@ -27,14 +31,15 @@ export function ListsScreen({ params }: ScreenProps<'Lists'>): ReactNode {
   const [problem, setProblem] = useState<string | null>(null);
   const [latest, setLatest] = useState<{ id: string } | null>(null);
 
-  const add = useCallback(
-    async (text: string): Promise<boolean> => {
-      const outcome = await lists.add(list, text);
-      setProblem(outcome.ok ? null : listProblem(outcome.problem));
-      if (outcome.ok) setLatest(outcome.changes[0] ?? null);
-      return outcome.ok;
-    },
-    [lists, list],
+  const report = useCallback(async (adding: Promise<Outcome<ListProblem>>): Promise<boolean> => {
+    const outcome = await adding;
+    setProblem(outcome.ok ? null : listProblem(outcome.problem));
+    if (outcome.ok) setLatest(outcome.changes[0] ?? null);
+    return outcome.ok;
+  }, []);
+  const addGrocery = useCallback(
+    (text: string, quantity?: number) => report(lists.addGrocery(text, quantity)),
+    [lists, report],
   );
   function show(next: typeof list): void {
     setList(next);
@@ -46,10 +51,23 @@ export function ListsScreen({ params }: ScreenProps<'Lists'>): ReactNode {
     <Screen title={say.title} actions={<Choice tabs label={say.title} options={TABS} value={list} onChange={show} />}>
       <Column grow style={!portrait && { flexDirection: 'row' }}>
         <Column gap="half" grow style={{ flex: 6 }}>
-          <AddField label={say.addItem} problem={problem} onType={() => setProblem(null)} onAdd={add} />
+          <AddField
+            several
+            label={say.addItem}
+            problem={problem}
+            onType={() => setProblem(null)}
+            onAdd={(text) => report(lists.add(list, text))}
+          >
+            {(typed, send) =>
+              list === 'shopping' && (
+                <Suggestions typed={typed} onPick={(text, quantity) => send(() => addGrocery(text, quantity))} />
+              )
+            }
+          </AddField>
           <Items key={list} list={list} latest={latest} />
+          {!typing && <ListActions list={list} />}
         </Column>
-        {list === 'shopping' && !(typing && portrait) && <Keyboard onKey={add} />}
+        {list === 'shopping' && !(typing && portrait) && <Keyboard onKey={addGrocery} />}
       </Column>
     </Screen>
   );

@@ -15,14 +15,29 @@ interface RenameDialogProps {
   label: string;
   text: string;
   onSave: (text: string) => Promise<Outcome<ListProblem>>;
-  onDelete: () => Promise<Outcome>;
+  onDelete?: () => Promise<Outcome>;
   onClose: () => void;
+  wide?: boolean;
+  /** Whether the further fields have been changed. */
+  changed?: boolean;
+  /** Further fields, given the text as it stands. */
+  children?: (text: string) => ReactNode;
 }
 
-export function RenameDialog({ title, label, text: stored, onSave, onDelete, onClose }: RenameDialogProps): ReactNode {
+export function RenameDialog({
+  title,
+  label,
+  text: stored,
+  onSave,
+  onDelete,
+  onClose,
+  wide,
+  changed = false,
+  children,
+}: RenameDialogProps): ReactNode {
   const [text, setText] = useState(stored);
   const [problem, setProblem] = useState<string | null>(null);
-  useDraft(text !== stored);
+  useDraft(changed || text !== stored);
   const finish = useOnce(async (command: () => Promise<Outcome<ListProblem>>) => {
     const outcome = await command();
     if (outcome.ok) onClose();
@@ -31,14 +46,15 @@ export function RenameDialog({ title, label, text: stored, onSave, onDelete, onC
   const save = (): void => finish(() => onSave(text));
   const actions = (
     <>
-      <Button kind="danger" icon={Trash} label={words.delete} onPress={() => finish(onDelete)} />
+      {onDelete && <Button kind="danger" icon={Trash} label={words.delete} onPress={() => finish(onDelete)} />}
       <Button grow label={words.cancel} onPress={onClose} />
       <Button grow kind="primary" label={words.save} onPress={save} />
     </>
   );
   return (
-    <Dialog title={title} onClose={onClose} actions={actions}>
+    <Dialog wide={wide} title={title} onClose={onClose} actions={actions}>
       <TextField label={label} value={text} problem={problem} onChange={setText} onSubmitEditing={save} />
+      {children?.(text)}
     </Dialog>
   );
 }

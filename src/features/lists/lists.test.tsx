@@ -1,7 +1,7 @@
 import { fireEvent } from '@testing-library/react-native';
 import Sqlite from 'better-sqlite3';
 import { control, maybe, openApp, press, screen, tap, type, wait } from '../../../test/app';
-import { anItem } from '../../../test/records';
+import { aPerson, aRecord, anItem } from '../../../test/records';
 
 async function openShopping(...listItems) {
   const app = await openApp({ records: { listItems } });
@@ -63,4 +63,50 @@ test('refused text and a failed write each say so, and keep what was typed', asy
   expect(screen.getByText(/That was not saved/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Jam')).toBeOnTheScreen();
   expect(board.records.listItems.all).toEqual([]);
+});
+
+test('pasted lines are added at once, and a suggestion keeps the typed quantity', async () => {
+  await openApp({ records: { purchases: [aRecord('purchases', { text: 'Crème fraîche', times: 1, position: 0 })] } });
+  await press(/^Shopping/);
+  await type('Add item', '2 leeks\nJam');
+  await type('Add item', '3 creme');
+  await press('Add Crème fraîche ×3');
+  for (const name of ['leeks ×2', 'Jam ×1', 'Crème fraîche ×3']) expect(control('checkbox', name)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('')).toBeOnTheScreen();
+});
+
+test('a list shown as a code can be ticked after a restart; a cancelled share sheet changes nothing', async () => {
+  const app = await openShopping(anItem('Milk'));
+  app.fakes.share.state.outcome = 'cancelled';
+  await press('Send');
+  expect(maybe('button', 'Tick everything sent')).toBeNull();
+  await press('Show QR code');
+  expect(control('img', 'QR code')).toBeOnTheScreen();
+  await app.restart();
+  await press(/^Shopping/);
+  await press('Tick everything sent');
+  expect(control('checkbox', 'Milk ×1')).toBeChecked();
+});
+
+test('a to-do takes a person and a due date, and Home says when it is due', async () => {
+  await openApp({ records: { people: [aPerson('Ana')], listItems: [anItem('Bins', { list: 'todo' })] } });
+  await press(/^To-Do/);
+  await press('Edit Bins');
+  await tap('checkbox', 'Ana');
+  await press('Due: No date');
+  await press('Today');
+  await press('Save');
+  for (const text of ['Ana', 'Due today']) expect(screen.getByText(text)).toBeOnTheScreen();
+  await tap('tab', 'Home');
+  expect(control('button', /^To-Do.*Bins, Today/)).toBeOnTheScreen();
+});
+
+test('a key keeps a picture chosen for it', async () => {
+  const { board } = await openShopping();
+  await press('Edit keys');
+  await press('Edit Milk');
+  expect(control('radio', 'Milk')).toBeChecked();
+  await tap('radio', 'Ice cream');
+  await press('Save');
+  expect(board.records.shortcutKeys.get('starter-0').icon).toBe('iceCream');
 });

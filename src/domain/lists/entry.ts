@@ -1,0 +1,53 @@
+import { oneLine } from '../text';
+
+/** One thing to put on a list. */
+export interface Entry {
+  readonly text: string;
+  readonly quantity: number;
+}
+
+/** A number before one of these words is part of the name: "500 g flour", "2 tins of beans", "7 Up", "5 spice". */
+const NOT_COUNTED = new Set(
+  `g gm gr gram kg kilo kilogram mg l ltr litre liter ml cl dl oz ounce fl lb pound pint pt quart qt gallon gal
+  tsp teaspoon tbsp tbs tablespoon cup pinch pinche dash dashe handful knob splash splashe
+  tin can jar bottle box boxe bag pack packet pk carton tub pot tube roll bunch bunche loaf loave bar stick sheet
+  slice rasher clove sprig head piece pc portion dozen pair
+  mm cm m inch inche in ft v volt w watt percent pct ply hour minute day month year
+  x to or and of for up alive spice grain seed bean cheese seasons musketeer`.split(/\s+/),
+);
+
+/** These are also bought by the piece, so a number before one that stands alone counts it: "6 rolls". */
+const ALSO_THINGS = /^(?:rolls?|cheeses?|cups?|jars?|bags?|pots?)$/i;
+
+const AFTER = /^(.+?)(?: ?× ?| x ?)([1-9]\d?)$/i;
+const BEFORE = /^([1-9]\d?)( ?[x×])? (.+)$/i;
+const AS_SENT = /^(.+) ×([1-9]\d?)$/;
+
+export const single = (text: string): Entry => ({ text, quantity: 1 });
+
+function isCounted(name: string): boolean {
+  const word = /^[^\s.,-]*/.exec(name)?.[0].toLowerCase() ?? '';
+  return ALSO_THINGS.test(name) || !(NOT_COUNTED.has(word) || NOT_COUNTED.has(word.replace(/s$/, '')));
+}
+
+/** "2 milk", "2x milk", "milk x2" and "Milk ×2" are two. Sizes such as "screws 4 x 40" are left alone. */
+export function entryFrom(line: string): Entry {
+  const [, name, count] = AFTER.exec(line) ?? [];
+  if (name && (!/\d$/.test(name) || AS_SENT.test(line))) return { text: name, quantity: Number(count) };
+  const [, number, times, rest] = BEFORE.exec(line) ?? [];
+  const counted = rest && (times ? !/^\d+$/.test(rest) : !/^[\d%/&+½¼¾-]/.test(rest) && isCounted(rest));
+  return counted ? { text: rest, quantity: Number(number) } : single(line);
+}
+
+/** A line of the board's own share text, in which only a closing "×2" is a quantity. */
+export function entryAsSent(line: string): Entry {
+  const [, text, count] = AS_SENT.exec(line) ?? [];
+  return text ? { text, quantity: Number(count) } : single(line);
+}
+
+export const linesOf = (text: string, most?: number): string[] =>
+  text.split(/\r\n|[\r\n\u2028\u2029]/, most).map(oneLine);
+
+/** Lists copied from recipes and notes come with bullets, boxes and numbering. */
+export const withoutBullet = (line: string): string =>
+  line.replace(/^(?:[•◦·▢☐□]\s*|(?:[-–*](?: \[ ?\])?|\[ ?\]|\d{1,3}[.)])(?: |$))/, '');
