@@ -69,7 +69,7 @@ const KNOWN = {
     paper: 'toilet_paper toilet_roll loo_roll kitchen_roll paper paper_towel tissue napkin foil cling_film',
     cleaning: `cleaner detergent bleach washing_up washing_powder washing_liquid dishwasher dishwasher_tablet
       dishwasher_salt dish_soap laundry softener sponge polish bin_bag bin_liner trash_bag`,
-    battery: 'battery light_bulb lightbulb candle match',
+    basket: 'battery light_bulb lightbulb candle match',
   },
   care: {
     soap: 'soap shampoo conditioner shower_gel deodorant lotion sun_cream sunscreen hand_cream razor tampon pad',

@@ -2,6 +2,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import type { Outcome } from '../../board/board';
@@ -65,6 +66,7 @@ export function Arranger<T extends { id: string }>({
                 <Text size="label" weight="medium" grow>
                   {name}
                 </Text>
+                <Icon icon={Pencil} tone="muted" />
               </Press>
               <Button
                 kind="plain"
@@ -101,5 +103,5 @@ export function Arranger<T extends { id: string }>({
 
 const useStyles = themedStyles(({ colors, dp, gap }) => ({
   row: { flexGrow: 1, borderRadius: dp(18), backgroundColor: colors.surface },
-  name: { flex: 1, flexDirection: 'row', alignItems: 'center', gap, paddingLeft: gap },
+  name: { flex: 1, flexDirection: 'row', alignItems: 'center', gap, paddingHorizontal: gap },
 }));

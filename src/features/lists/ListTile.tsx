@@ -1,3 +1,4 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { observer } from 'mobx-react-lite';
@@ -10,6 +11,7 @@ import type { ListItem, ListName } from '../../domain/records/lists';
 import { words } from '../../i18n/en/common';
 import { listTileWords as say } from '../../i18n/en/listsTile';
 import { Row } from '../../ui/Box';
+import { Icon } from '../../ui/Icon';
 import { useLocale } from '../../ui/locale';
 import { useGo } from '../../ui/navigation';
 import { PersonBadge } from '../../ui/PersonBadge';
@@ -46,11 +48,7 @@ const TileLine = observer(function TileLine({
   return (
     <Row gap="half" style={style}>
       {text}
-      {urgent && (
-        <Text size="caption" weight="bold" tone="danger">
-          {urgent}
-        </Text>
-      )}
+      {urgent && <Icon icon={CircleAlert} tone="danger" size={fonts.label.fontSize} />}
       {person && <PersonBadge person={person} size={fonts.body.fontSize} />}
     </Row>
   );

@@ -1,7 +1,6 @@
 import Apple from 'lucide-react-native/icons/apple';
 import Baby from 'lucide-react-native/icons/baby';
 import Banana from 'lucide-react-native/icons/banana';
-import Battery from 'lucide-react-native/icons/battery';
 import Bean from 'lucide-react-native/icons/bean';
 import Beef from 'lucide-react-native/icons/beef';
 import Beer from 'lucide-react-native/icons/beer';
@@ -96,7 +95,6 @@ const LOOKS: Readonly<Record<GroceryIcon, Look>> = {
   frozen: { icon: Snowflake, color: 'blue' },
   paper: { icon: Toilet, color: 'blue' },
   cleaning: { icon: SprayCan, color: 'teal' },
-  battery: { icon: Battery, color: 'gold' },
   soap: { icon: SoapDispenserDroplet, color: 'teal' },
   teeth: { icon: Toothbrush, color: 'teal' },
   medicine: { icon: Pill, color: 'red' },
