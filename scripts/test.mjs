@@ -2,7 +2,7 @@ import { findBrowser, installBrowser } from './commands/browser.mjs';
 import { buildWeb, installPackages } from './commands/prepare.mjs';
 import { run, succeeds } from './commands/run.mjs';
 
-const CHECKS = ['lint', 'types', 'imports', 'test:unit', 'check:native', 'test:browser'];
+const CHECKS = ['lint', 'types', 'imports', 'test:unit', 'check:native', 'test:browser', 'test:stress'];
 
 installPackages();
 if (!succeeds(`node -e "new (require('better-sqlite3'))(':memory:')"`, 'ignore')) {
