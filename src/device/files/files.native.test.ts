@@ -105,7 +105,7 @@ describe('saving', () => {
   test('the system is handed the whole file, by an encoded address', async () => {
     let handed;
     mockNative.writeDocuments.mockImplementation(async () => {
-      handed = [...mockDisk.get('/app data/cache/outbox/my board.zip')];
+      handed = [...[...mockDisk.values()][0]];
       return [{ uri: 'content://target', error: null }];
     });
     const outcome = await save(async (write) => {
@@ -114,11 +114,23 @@ describe('saving', () => {
     });
     expect([outcome, handed]).toEqual(['saved', [1, 2, 250]]);
     expect(dialog()).toHaveBeenCalledWith({
-      sourceUris: ['file:///app%20data/cache/outbox/my%20board.zip'],
+      sourceUris: [expect.stringMatching(/^file:\/\/\/app%20data\/cache\/outbox\/\w+\/my%20board\.zip$/)],
       fileName: 'my board.zip',
       mimeType: 'application/zip',
       copy: true,
     });
+  });
+
+  test('a second save, while the first one’s dialog is open, leaves the first one’s file', async () => {
+    mockDisk.set('/app data/cache/outbox/left/by a kill.zip', Buffer.of(7));
+    let during;
+    dialog().mockRejectedValue(coded('ASYNC_OP_IN_PROGRESS'));
+    dialog().mockImplementationOnce(async () => {
+      during = [await save((write) => write(Uint8Array.of(2))), [...mockDisk.values()]];
+      throw coded('OPERATION_CANCELED');
+    });
+    await save();
+    expect(during).toEqual(['cancelled', [Buffer.of(1)]]);
   });
 
   test('closing the dialog is "cancelled"', async () => {

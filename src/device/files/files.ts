@@ -1,11 +1,17 @@
 import { CachesDirectoryPath, appendFile, mkdir, read, stat, unlink, writeFile } from '@dr.pogodin/react-native-fs';
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick, saveDocuments } from '@react-native-documents/picker';
 import { fromByteArray, toByteArray } from 'base64-js';
+import { newId } from '../../domain/ids';
 import type { Files, PickedFile } from './types';
 
 /** Android's `read` turns its position into a 32-bit integer. */
 const READABLE_BYTES = 2 ** 31 - 1;
 const OUTBOX = `${CachesDirectoryPath}/outbox`;
+
+/** How many saves have a file in the outbox. */
+let saving = 0;
+/** The removal of what a killed app left there. */
+let emptying = Promise.resolve();
 
 /** `unlink` rejects a missing path. Whatever it leaves is in the cache, which the system empties. */
 const discard = (path: string): Promise<void> => unlink(path).catch(() => {});
@@ -63,10 +69,13 @@ export const files: Files = {
   async save(name, mimeType, produce) {
     // iOS suggests the name of the file itself, and Android the `fileName` option.
     const fileName = name.replace(/[/\\:]/g, '-');
-    const path = `${OUTBOX}/${fileName}`;
-    await discard(OUTBOX);
+    // A folder each, since an earlier save's dialog may still be open.
+    const folder = `${OUTBOX}/${newId()}`;
+    const path = `${folder}/${fileName}`;
+    if (saving++ === 0) emptying = discard(OUTBOX);
     try {
-      await mkdir(OUTBOX);
+      await emptying;
+      await mkdir(folder);
       await writeFile(path, '', 'base64');
       let written = 0;
       await produce(async (chunk) => {
@@ -81,7 +90,8 @@ export const files: Files = {
       if (saved[0].error) throw new Error(saved[0].error);
       return 'saved';
     } finally {
-      await discard(OUTBOX);
+      saving--;
+      await discard(folder);
     }
   },
 };
