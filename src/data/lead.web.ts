@@ -1,42 +1,71 @@
+import { deleteDB, openDB, type IDBPDatabase } from 'idb';
+import { newId } from '../domain/ids';
+
 /**
- * The tab that was opened or touched last leads, since that is the one a browser lets play sound. The others queue
- * for the lock, so one of them takes over when it closes or crashes.
+ * The tab that was opened or touched last leads, since that is the one a browser lets play sound.
+ *
+ * Plain http has no Web Locks, so an empty database serves as the lock. The leader holds one open and names it in
+ * local storage. The others ask to delete it, which waits until the leader closes or crashes, and then take over.
  */
 export function followLead(name: string, listener: (leads: boolean) => void): () => void {
-  const locks = globalThis.navigator?.locks;
-  // Plain http has no Web Locks. Ringing in every tab is better than ringing in none.
-  if (!locks) {
+  const key = `${name}:lead`;
+  let held: IDBPDatabase | null = null;
+  let claiming = false;
+  let stopped = false;
+
+  function release(): void {
+    held?.close();
+    held = null;
+  }
+
+  /** A browser may also close the connection by itself, and the lock then has to be taken again. */
+  async function awaitEnd(lock: string): Promise<void> {
+    await deleteDB(lock);
+    if (localStorage.getItem(key) === lock) await claim();
+  }
+
+  async function claim(): Promise<void> {
+    if (stopped || claiming) return;
+    claiming = true;
+    release();
+    try {
+      held = await openDB(`${key}:${newId()}`, 1, { terminated: release });
+      if (stopped) return release();
+      const earlier = localStorage.getItem(key);
+      localStorage.setItem(key, held.name);
+      if (earlier) deleteDB(earlier).catch(() => {});
+    } catch {
+      // With storage refused, ringing in every tab is better than ringing in none.
+      release();
+    } finally {
+      claiming = false;
+    }
     listener(true);
-    return () => {};
   }
 
-  let leads = false;
-  let withdraw = (): void => {};
-
-  function ask(steal: boolean): void {
-    withdraw();
-    const asking = new AbortController();
-    withdraw = () => asking.abort();
-    const hold = (): Promise<unknown> => {
-      if (asking.signal.aborted) return Promise.resolve();
-      listener((leads = true));
-      return new Promise((release) => asking.signal.addEventListener('abort', release));
-    };
-    locks.request(`${name}:lead`, steal ? { steal } : { signal: asking.signal }, hold).catch((error: Error) => {
-      if (asking.signal.aborted) return;
-      const stolen = error.name === 'AbortError';
-      listener((leads = !stolen));
-      if (stolen) ask(false);
-    });
+  function onStorage(event: StorageEvent): void {
+    if (event.key !== key && event.key !== null) return;
+    // Of two claims made at once, the event tells of the other's, and only storage knows which came last.
+    const lock = localStorage.getItem(key);
+    if (!lock) return void claim();
+    if (claiming || lock === held?.name) return;
+    if (held) deleteDB(held.name).catch(() => {});
+    release();
+    listener(false);
+    awaitEnd(lock).catch(claim);
   }
 
-  function claim(): void {
-    if (!leads) ask(true);
+  function onTouch(): void {
+    if (!held) void claim();
   }
-  claim();
-  document.addEventListener('pointerdown', claim, true);
+
+  void claim();
+  window.addEventListener('storage', onStorage);
+  document.addEventListener('pointerdown', onTouch, true);
   return () => {
-    document.removeEventListener('pointerdown', claim, true);
-    withdraw();
+    stopped = true;
+    window.removeEventListener('storage', onStorage);
+    document.removeEventListener('pointerdown', onTouch, true);
+    release();
   };
 }
