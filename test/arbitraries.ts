@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { FAMILY_TABLES, TABLES } from '../src/domain/records/tables';
 import { SETTINGS_ID } from '../src/domain/records/settings';
+import { isSpent } from '../src/domain/safety/reversal';
 import { matchKey } from '../src/domain/text';
 
 /** How many cases a property test tries. `npm run stress` raises it. */
@@ -31,6 +32,9 @@ function valueOf(table, name, field) {
   return field.accepts('any text at all') ? fc.oneof(known, fc.string({ unit: 'grapheme', maxLength: 12 })) : known;
 }
 
+/** A timer that ended long ago is left out of a restore on purpose. */
+const isWorthKeeping = (table) => (record) => !isSpent(table, record, Date.parse('2027-03-10T12:00:00Z'));
+
 /** Ids come from a small set, so that two boards share some. */
 export const anyRecord = (table) =>
   fc.record(
@@ -54,7 +58,7 @@ export const anyBoard = () =>
       FAMILY_TABLES.map((table) => [
         table,
         fc
-          .uniqueArray(anyRecord(table), {
+          .uniqueArray(anyRecord(table).filter(isWorthKeeping(table)), {
             selector: (record) => record.id,
             ...(table === 'settings' ? { minLength: 1, maxLength: 1 } : { maxLength: 3 }),
           })

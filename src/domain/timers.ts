@@ -32,6 +32,12 @@ export function secondsLeft(timer: Timer, now: number): number {
 export const secondsSinceEnd = (timer: Timer, now: number): number =>
   Math.max(0, Math.floor((now - (timer.endsAt ?? now)) / 1000));
 
+const OVER_SEC = 60;
+
+/** A timer in a backup or in Recently deleted whose moment has gone. It stays out, or it would ring for nothing. */
+export const isOver = (timer: Timer, now: number): boolean =>
+  !isPaused(timer) && secondsSinceEnd(timer, now) > OVER_SEC;
+
 /** From 1 at the start to 0 at the end. */
 export const shareLeft = (timer: Timer, now: number): number =>
   Math.min(1, secondsLeft(timer, now) / Math.max(timer.durationSec, timer.remainingSec));

@@ -68,6 +68,29 @@ test('a restore can be taken back later, keeping what was added since, and that 
   expect(texts()).toEqual(['Backed up', 'Since']);
 });
 
+test('neither a restore nor going back brings a timer that ended long ago', async () => {
+  const timer = (label, fields) =>
+    aRecord('timers', { label, durationSec: 60, remainingSec: 60, state: 'running', createdAt: 0, ...fields });
+  const source = await boardOf({
+    timers: [
+      timer('Eggs', { endsAt: Date.parse('2027-03-10T12:01:00Z') }),
+      timer('Roast', { endsAt: Date.parse('2027-03-10T15:00:00Z') }),
+      timer('Dough', { state: 'paused' }),
+    ],
+  });
+  const bytes = await backUp(source);
+  const target = await boardOf(
+    { timers: [timer('Rice', { endsAt: Date.parse('2027-03-10T14:01:00Z') })] },
+    { now: '2027-03-10T14:00:00Z' },
+  );
+  await restore(target, bytes);
+  expect(target.board.records.timers.all.map(({ label }) => label).sort()).toEqual(['Dough', 'Roast']);
+  jest.setSystemTime(new Date('2027-03-12T12:00:00Z'));
+  const bin = target.board.get(RecentlyDeleted);
+  await bin.bringBack((await bin.entries())[0]);
+  expect(target.board.records.timers.all).toEqual([]);
+});
+
 test('the PIN and Recently deleted belong to the device', async () => {
   const source = await boardOf(family());
   await source.board.get(Pin).choose('2580');

@@ -4,7 +4,7 @@ import { sameRecord } from '../../domain/records/rows';
 import type { BinEntry } from '../../domain/records/safety';
 import type { Change, Records, TableName } from '../../domain/records/tables';
 import { changesIn, newestFirst, overdue, partIds, partsOf, textOf } from '../../domain/safety/binEntries';
-import { withoutChange } from '../../domain/safety/reversal';
+import { isSpent, withoutChange } from '../../domain/safety/reversal';
 import { fitting, hasRules, type Full } from '../../domain/safety/room';
 import { firstCharacters, oneLine } from '../../domain/text';
 import { binWords as say } from '../../i18n/en/bin';
@@ -135,7 +135,7 @@ export class RecentlyDeleted {
       if (reversed.length === 0) return { code: 'overtaken' };
       whole = reversed.length === changes.length;
       for (const { table, id, after } of reversed) {
-        if (after) writes.put(table, after);
+        if (after && !isSpent(table, after, this.board.clock.now())) writes.put(table, after);
         else writes.remove(table, id);
       }
       if (replaced) await this.file(replaced, writes, true);

@@ -1,6 +1,7 @@
 import type { Photos } from '../../device/photos/types';
 import { newId } from '../../domain/ids';
 import { photoFiles, type Photo } from '../../domain/records/photos';
+import { isSpent } from '../../domain/safety/reversal';
 import type { BoardRecords, Step } from '../../formats/backup/format';
 import type { OpenBackup } from '../../formats/backup/read';
 import type { Board, Writes } from '../board';
@@ -8,7 +9,8 @@ import { recordsOf } from './reading';
 
 /** Part of a plan: makes each of these tables hold these records and no others. */
 export async function replaceRecords(board: Board, records: BoardRecords, writes: Writes): Promise<void> {
-  for (const [table, wanted] of records) {
+  for (const [table, all] of records) {
+    const wanted = all.filter((record) => !isSpent(table, record, board.clock.now()));
     const ids = new Set(wanted.map((record) => record.id));
     for (const { id } of await recordsOf(board, table)) if (!ids.has(id)) writes.remove(table, id);
     for (const record of wanted) writes.put(table, record);

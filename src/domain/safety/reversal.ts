@@ -1,5 +1,7 @@
 import { sameRecord } from '../records/rows';
-import { TABLES, type AnyRecord, type Change } from '../records/tables';
+import { TABLES, type AnyRecord, type Change, type TableName } from '../records/tables';
+import type { Timer } from '../records/timers';
+import { isOver } from '../timers';
 
 type Values = Readonly<Record<string, unknown>>;
 
@@ -39,3 +41,7 @@ export function withoutChange({ table, before, after }: Change, now: AnyRecord |
   const merged = { ...now, ...Object.fromEntries(fields) } as AnyRecord;
   return matches(merged) ? 'overtaken' : merged;
 }
+
+/** A record that is no longer worth bringing back. */
+export const isSpent = (table: TableName, record: AnyRecord, now: number): boolean =>
+  table === 'timers' && isOver(record as Timer, now);
