@@ -1,7 +1,6 @@
-import { aFamily, aLesson } from '../test/family';
+import { aLesson } from '../test/family';
 import { anEvent } from '../test/records';
-import { expectAccessible, expectTidy } from './support/audit';
-import { SIZES, button, expect, goHome, tab, test } from './support/board';
+import { button, expect, goHome, tab, test } from './support/board';
 
 const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 const day = (page, date, holds = '') => button(page, new RegExp(` ${date} 2027, ${holds}`));
@@ -99,49 +98,3 @@ test('a swipe on a row asks to delete it, and one on the grid turns the page', a
   await dragLeft(page, day(page, '13 March'), 300);
   await expect(page.getByText('April 2027')).toBeVisible();
 });
-
-/** These steps land on Home or Settings, which are checked here for layout only. */
-const TO_THE_SHELL = ['Dismiss', 'Home', '/^Settings/'];
-const TOUR = [
-  ['button', /^Calendar/],
-  ['tab', 'Week'],
-  ['button', / 10 March 2027/, 'closes'],
-  ['tab', 'Month'],
-  ['button', /^Delete Great-aunt/, 'closes'],
-  ['tab', 'Home'],
-  ['button', /^Upcoming/],
-  ['button', /School drop-off/],
-  ['button', /^Repeats:/, 'closes'],
-  ['button', /^Reminder:/, 'closes'],
-  ['button', 'Delete event', 'closes'],
-  ['button', 'Back'],
-  ['button', /^Great-aunt/],
-  ['button', /^Date:/, 'closes'],
-  ['button', /^Birth year:/, 'closes'],
-  ['tab', 'Home'],
-  ['button', /^Settings/],
-  ['button', /^People/],
-  ['button', 'Edit Mum', 'closes'],
-];
-
-for (const [index, [name, size]] of Object.entries(SIZES).entries()) {
-  for (const fontSize of ['100%', '130%']) {
-    test(`a crowded calendar is tidy on the ${name} screen with ${fontSize} text`, async ({ page, open }) => {
-      await page.setViewportSize(size);
-      const { people, events } = aFamily({ crowded: true });
-      events.at(-1).reminder = 1440;
-      await open({ people, events, settings: { themeMode: index % 2 ? 'night' : 'day', use24h: false } });
-      await page.evaluate((value) => {
-        document.documentElement.style.fontSize = value;
-        window.dispatchEvent(new Event('resize'));
-      }, fontSize);
-      await expect(page.getByRole('alertdialog')).toBeVisible();
-      for (const [role, label, closes] of [[], ['button', 'Dismiss'], ...TOUR]) {
-        if (label) await page.getByRole(role, { name: label, exact: true }).click();
-        await expectTidy(page, `${label}`);
-        if (fontSize === '100%' && !TO_THE_SHELL.includes(`${label}`)) await expectAccessible(page, `${label}`);
-        if (closes && (await page.getByRole('dialog').isVisible())) await page.keyboard.press('Escape');
-      }
-    });
-  }
-}

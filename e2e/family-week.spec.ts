@@ -118,7 +118,7 @@ test('one family’s week: plan dinners, shop from the code, take turns and skip
   await test.step('the next Monday starts afresh', async () => {
     await wakeOn(15);
     await page.reload();
-    await press(page, 'Chores. Ana: 0 of 1 done, Leo: 0 of 1 done');
+    await press(page, 'Chores Ana: 0 of 1 done Leo: 0 of 1 done');
     await expect(page.getByRole('group', { name: 'Ana’s chores' })).toContainText(
       /0 of 6.*Pack school bag.*Last week: 6 stars/,
     );

@@ -1,7 +1,6 @@
 import { NIGHT } from '../src/ui/palette';
 import { aNote } from '../test/records';
-import { expectAccessible, expectTidy } from './support/audit';
-import { SIZES, button, expect, test } from './support/board';
+import { button, expect, test } from './support/board';
 
 const rgb = (hex) =>
   `rgb(${hex
@@ -40,25 +39,3 @@ test('a note added far down a full grid comes into view, and shows on Home as pl
   await page.reload();
   await expect(button(page, /^Notes/)).toContainText('<b>Key</b> is with Jo');
 });
-
-const TEXTS = ['W'.repeat(500), 'line\n'.repeat(90), 'שלום 👨‍👩‍👧', 'Grandma arrives at 4', 'Milk', 'Bins'];
-
-for (const [name, size] of Object.entries(SIZES)) {
-  test(`notes fit the ${name} screen, also with 130% text`, async ({ page, open }) => {
-    await page.setViewportSize(size);
-    await open({ notes: TEXTS.map((text) => aNote(text, { pinned: true })) });
-    for (const fontSize of ['100%', '130%']) {
-      await page.reload();
-      await page.evaluate((value) => {
-        document.documentElement.style.fontSize = value;
-        window.dispatchEvent(new Event('resize'));
-      }, fontSize);
-      for (const next of [/^Notes/, 'Bins', 'Back']) {
-        await expect(button(page, next)).toBeVisible();
-        await expectTidy(page, `${fontSize} ${next}`);
-        await expectAccessible(page, `${fontSize} ${next}`);
-        await button(page, next).click();
-      }
-    }
-  });
-}

@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import axe from 'axe-core';
 
-/** Runs in the page. Names controls that are too small, off the screen or on top of each other, and text that is cut. */
-function layoutFaults() {
+/** Runs in the page. Names controls that are too small or off the screen, and text that is cut. */
+function findLayoutFaults() {
   const least = Math.min(innerWidth, innerHeight) < 520 ? 48 : 64;
   const faults = [];
   const shown = (element) => element.checkVisibility() && !element.closest('[inert], [aria-hidden="true"]');
@@ -37,17 +37,21 @@ function layoutFaults() {
   return faults;
 }
 
-/** Fails on anything clipped or too small to tap in what is on screen now. */
-export async function expectTidy(page, where = '') {
-  await expect.poll(() => page.evaluate(layoutFaults), { message: where, timeout: 3000 }).toEqual([]);
+/** What is clipped or too small to tap on screen now. A list may need a few frames to place its rows. */
+export async function layoutFaults(page) {
+  for (let tries = 1; ; tries++) {
+    const faults = await page.evaluate(findLayoutFaults);
+    if (faults.length === 0 || tries === 10) return faults;
+    await page.waitForTimeout(200);
+  }
 }
 
-/** Fails on any axe violation in what is on screen now. */
-export async function expectAccessible(page, where = '') {
-  await page.evaluate(axe.source);
+/** The axe violations on screen now. */
+export async function accessFaults(page) {
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
-  expect(
-    violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`)),
-    where,
-  ).toEqual([]);
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
 }
+
+export const expectTidy = async (page, where = '') => expect(await layoutFaults(page), where).toEqual([]);
+export const expectAccessible = async (page, where = '') => expect(await accessFaults(page), where).toEqual([]);

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
 import { observer } from 'mobx-react-lite';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useBoard } from '../board/context';
 import { words } from '../i18n/en/common';
 import { shellWords } from '../i18n/en/shell';
@@ -10,6 +10,7 @@ import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Icon } from '../ui/Icon';
 import { NOTICE_LEVEL } from '../ui/Layers';
+import { announce } from '../ui/platformProps';
 import { Press } from '../ui/Press';
 import { Text } from '../ui/Text';
 import { themedStyles } from '../ui/theme';
@@ -46,16 +47,17 @@ export const NoticeBar = observer(function NoticeBar(): ReactNode {
   const { notice } = notices;
   const styles = useStyles();
   useEffect(() => {
-    if (notice) AccessibilityInfo.announceForAccessibility(notice.text);
+    if (notice) announce(notice.text);
   }, [notice]);
-  if (!notice) return null;
+  // A live region is heard only if it was there before its text.
+  if (!notice) return <View aria-live="polite" style={styles.dock} />;
   const { text, tone, action } = notice;
   function act(): void {
     notices.dismiss();
     action?.run();
   }
   return (
-    <View style={styles.dock}>
+    <View aria-live="polite" style={styles.dock}>
       <View role={tone === 'warning' ? 'alert' : 'status'} style={[styles.bar, tone === 'warning' && styles.warning]}>
         {tone === 'warning' && <Icon icon={CircleAlert} tone="onSolid" />}
         <Text size="label" tone="onSolid" weight="medium" style={styles.text}>

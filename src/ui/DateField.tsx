@@ -11,6 +11,7 @@ import { Column, Row } from './Box';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { Grid } from './Grid';
+import { LiveText } from './LiveText';
 import { useLocale } from './locale';
 import { PickerField } from './PickerField';
 import { Press } from './Press';
@@ -73,9 +74,9 @@ export function DateDialog({
         <Row gap="none">
           <Button kind="plain" iconOnly icon={ChevronsLeft} label={pickerWords.previousYear} onPress={turn(-12)} />
           <Button iconOnly icon={ChevronLeft} label={pickerWords.previousMonth} onPress={turn(-1)} />
-          <Text size="label" weight="bold" center grow aria-live="polite">
+          <LiveText size="label" weight="bold" center grow>
             {wording.date(month, 'monthYear')}
-          </Text>
+          </LiveText>
           <Button iconOnly icon={ChevronRight} label={pickerWords.nextMonth} onPress={turn(1)} />
           <Button kind="plain" iconOnly icon={ChevronsRight} label={pickerWords.nextYear} onPress={turn(12)} />
         </Row>

@@ -1,11 +1,11 @@
 import X from 'lucide-react-native/icons/x';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { words } from '../i18n/en/common';
 import { Row } from './Box';
 import { Button } from './Button';
-import { useLayerFocus } from './focus';
 import { Layer } from './Layers';
+import { ModalView } from './ModalView';
 import { headingProps, scrollProps } from './platformProps';
 import { Text } from './Text';
 import { themedStyles } from './theme';
@@ -31,18 +31,9 @@ export const Dialog = (props: DialogProps): ReactNode => (
 
 function Panel({ title, onClose, actions, wide, hasField, children }: DialogProps): ReactNode {
   const styles = useStyles();
-  const panel = useRef<View>(null);
-  useLayerFocus(panel, hasField);
   return (
     <View style={styles.scrim}>
-      <View
-        ref={panel}
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        tabIndex={-1}
-        style={[styles.panel, wide && styles.wide]}
-      >
+      <ModalView label={title} hasField={hasField} style={[styles.panel, wide && styles.wide]}>
         <Row>
           <Text weight="bold" grow lines={4} {...headingProps(2)}>
             {title}
@@ -64,7 +55,7 @@ function Panel({ title, onClose, actions, wide, hasField, children }: DialogProp
             {actions}
           </Row>
         )}
-      </View>
+      </ModalView>
     </View>
   );
 }
@@ -89,8 +80,6 @@ const useStyles = themedStyles(({ colors, dp, gap, half, insets, night, pad, pho
     borderWidth: night ? 1 : 0,
     borderColor: colors.outline,
     backgroundColor: colors.surface,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   wide: { maxWidth: Math.max(dp(960), target * 14) },
   // The inset leaves room for focus rings, which the scroller would clip.

@@ -11,7 +11,7 @@ export const NOTICE_LEVEL = 3;
 
 interface LayerProps {
   level: keyof typeof LEVELS;
-  /** What Escape and Android's back button do while this is on top. Without it they do nothing. */
+  /** What Escape, Android's back button and VoiceOver's scrub do while this is on top. Without it they do nothing. */
   onBack?: () => void;
   children: ReactNode;
 }
@@ -58,8 +58,13 @@ const Stacked = observer(function Stacked({ screens }: Pick<HostProps, 'screens'
       <View style={styles.fill} {...coveredProps(top !== undefined)}>
         {screens}
       </View>
-      {[...stack.layers].map(([id, { level, children }]) => (
-        <View key={id} style={[StyleSheet.absoluteFill, { zIndex: LEVELS[level] }]} {...coveredProps(id !== top)}>
+      {[...stack.layers].map(([id, { level, onBack, children }]) => (
+        <View
+          key={id}
+          onAccessibilityEscape={onBack}
+          style={[StyleSheet.absoluteFill, { zIndex: LEVELS[level] }]}
+          {...coveredProps(id !== top)}
+        >
           {children}
         </View>
       ))}

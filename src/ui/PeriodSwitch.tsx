@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Row } from './Box';
 import { Button } from './Button';
-import { Text } from './Text';
+import { LiveText } from './LiveText';
 import { useTheme } from './theme';
 
 interface PeriodSwitchProps {
@@ -29,9 +29,9 @@ export function PeriodSwitch({ shown, previous, next, value, min, max, onChange 
         disabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <Text size="label" weight="bold" center aria-live="polite" style={{ minWidth }}>
+      <LiveText size="label" weight="bold" center style={{ minWidth }}>
         {shown}
-      </Text>
+      </LiveText>
       <Button iconOnly icon={ChevronRight} label={next} disabled={value >= max} onPress={() => onChange(value + 1)} />
     </Row>
   );

@@ -28,8 +28,8 @@ export function Press({ label, role = 'button', onPress, disabled, style, ...res
   );
 }
 
-const useStyles = themedStyles(({ target }) => ({
-  target: { minWidth: target, minHeight: target, userSelect: 'none' },
+const useStyles = themedStyles(({ colors, target }) => ({
+  target: { minWidth: target, minHeight: target, userSelect: 'none', outlineColor: colors.text },
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.38 },
 }));

@@ -9,6 +9,7 @@ import { describeRule, repeatWords as say } from '../i18n/en/repeats';
 import { Button } from './Button';
 import { Choice } from './Choice';
 import { Dialog } from './Dialog';
+import { LiveText } from './LiveText';
 import { useLocale } from './locale';
 import { PickerField } from './PickerField';
 import { RepeatDays, RepeatEnding } from './RepeatFieldParts';
@@ -72,9 +73,9 @@ function RepeatDialog(props: RepeatFieldProps & { onClose: () => void }): ReactN
         value={repeat?.freq}
         onChange={(freq) => freq && restart(freq)}
       />
-      <Text size="label" weight="bold" tone="blue" center aria-live="polite" style={styles.sentence}>
+      <LiveText size="label" weight="bold" tone="blue" center style={styles.sentence}>
         {describeRule(chosen, start, wording)}
-      </Text>
+      </LiveText>
       <View style={styles.parts}>
         {repeat ? (
           <Columns>

@@ -1,9 +1,10 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { Children, type ReactNode } from 'react';
+import { Children, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { words } from '../i18n/en/common';
 import { Column, Row } from './Box';
 import { Button } from './Button';
+import { useArrivalFocus } from './focus';
 import { useGo } from './navigation';
 import { headingProps, scrollProps } from './platformProps';
 import { Text } from './Text';
@@ -23,8 +24,10 @@ interface ScreenProps {
 export function Screen({ title, back, actions, scroll, children }: ScreenProps): ReactNode {
   const styles = useStyles();
   const go = useGo();
+  const screen = useRef<View>(null);
+  useArrivalFocus(screen);
   return (
-    <View style={styles.screen}>
+    <View ref={screen} tabIndex={-1} onAccessibilityEscape={go.back} style={styles.screen}>
       <Row wrap gap="half" style={styles.header}>
         <Row style={styles.title}>
           {back && <Button iconOnly icon={ArrowLeft} label={words.back} onPress={go.back} />}

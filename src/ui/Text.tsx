@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeProps } from 'react-native';
 import type { ColorKey } from '../domain/colors';
+import { announce } from './platformProps';
 import { themedStyles, useTheme, type TextSize, type Theme } from './theme';
 
 export type Tone = 'text' | 'muted' | 'accent' | 'danger' | 'onSolid' | ColorKey;
@@ -51,12 +52,14 @@ export function Text({
 }
 
 /** A message about what was just typed or tapped. Screen readers say it as it appears. */
-export const Problem = ({ children }: { children: string | null | undefined }): ReactNode =>
-  children ? (
+export function Problem({ children }: { children: string | null | undefined }): ReactNode {
+  useEffect(() => void (children && announce(children)), [children]);
+  return children ? (
     <Text role="alert" aria-live="assertive" size="label" tone="danger" weight="medium">
       {children}
     </Text>
   ) : null;
+}
 
 const useStyles = themedStyles(({ fonts }) => ({
   ...fonts,

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { words } from '../i18n/en/common';
 import { Icon, type LucideIcon } from './Icon';
+import { namedByContent } from './namedByContent';
 import { Press } from './Press';
 import { Text, type Tone } from './Text';
 import { themedStyles, useTheme, type Theme } from './theme';
@@ -41,6 +42,8 @@ interface TileProps extends TileSize {
   tone: Tone;
   /** Shown after the title: a count, say. */
   aside?: string;
+  /** For content too rich for `label` to repeat word for word: a browser names the tile by this, then by what it shows. */
+  place?: string;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -54,16 +57,29 @@ export function Tile({
   icon,
   tone,
   aside,
+  place,
   onPress,
   style,
   children,
 }: TileProps): ReactNode {
   const { fonts } = useTheme();
   const styles = useStyles();
+  const picture = <Icon icon={icon} tone={tone} size={fonts.label.fontSize + 2} />;
   return (
-    <Press label={label} onPress={onPress} style={[styles.tile, { width, height }, style]}>
+    <Press
+      label={label}
+      onPress={onPress}
+      style={[styles.tile, { width, height }, style]}
+      {...(place === undefined ? null : namedByContent)}
+    >
       <View style={styles.heading}>
-        <Icon icon={icon} tone={tone} size={fonts.label.fontSize + 2} />
+        {place && place !== title ? (
+          <View role="img" aria-label={place}>
+            {picture}
+          </View>
+        ) : (
+          picture
+        )}
         <Text size="label" weight="bold" tone={tone} lines={1} style={styles.title}>
           {title}
         </Text>

@@ -12,10 +12,10 @@ import { Chip, Choice } from './Choice';
 import { Dialog } from './Dialog';
 import { Field } from './Field';
 import { Grid } from './Grid';
+import { LiveText } from './LiveText';
 import { useLocale } from './locale';
 import { PickerField } from './PickerField';
 import { Columns } from './Screen';
-import { Text } from './Text';
 import { useTheme } from './theme';
 
 interface TimeFieldProps {
@@ -81,9 +81,9 @@ function TimeDialog({
     <Dialog wide={!portrait} title={label} onClose={onClose} actions={actions}>
       <Row style={styles.centred}>
         <Button iconOnly icon={Minus} label={pickerWords.minuteEarlier} onPress={nudge(-1)} />
-        <Text size="hero" weight="bold" center aria-live="polite" style={styles.reading}>
+        <LiveText size="hero" weight="bold" center style={styles.reading}>
           {wording.time(timeOf(minutes))}
-        </Text>
+        </LiveText>
         <Button iconOnly icon={Plus} label={pickerWords.minuteLater} onPress={nudge(1)} />
       </Row>
       <Columns>

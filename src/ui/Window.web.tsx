@@ -6,6 +6,10 @@ import type { Viewport, WindowProps } from './viewport.types';
 const insets = { top: 0, right: 0, bottom: 0, left: 0 };
 const ACTIVITY = ['pointerdown', 'keydown', 'input', 'wheel'];
 
+// Styles cannot say "focused by keyboard". A panel or screen takes the focus only to be read out, and needs no ring.
+const FOCUS_RING = `[tabindex="0"]:focus-visible{outline-style:solid;outline-width:3px;outline-offset:-1px;z-index:1}
+[tabindex="-1"]{outline:none}`;
+
 const measure = (): Viewport => ({
   width: window.innerWidth,
   height: window.innerHeight,
@@ -42,6 +46,7 @@ export function Window({ onActivity, children }: WindowProps): ReactNode {
 
   return (
     <View style={{ height: heightAboveKeyboard ?? viewport.height }}>
+      <style>{FOCUS_RING}</style>
       {children(viewport, heightAboveKeyboard !== null)}
     </View>
   );

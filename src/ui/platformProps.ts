@@ -1,3 +1,4 @@
+import { AccessibilityInfo, Platform } from 'react-native';
 import type * as Types from './platformProps.types';
 
 export const pressProps: Types.PressProps = () => ({});
@@ -8,3 +9,10 @@ export const coveredProps: Types.CoveredProps = (covered) => ({ 'aria-hidden': c
 export const scrollProps: Types.ScrollProps = {};
 
 export const headingProps: Types.HeadingProps = () => ({ role: 'heading' });
+
+export const describedBy: Types.DescribedBy = (_id, text) => ({ accessibilityHint: text });
+
+// Android has live regions and iOS has none.
+export const announce: Types.Announce = (text) => {
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
+};

@@ -7,3 +7,7 @@ export type CoveredProps = (covered: boolean) => ViewProps;
 /** Lets a keyboard scroll a region that holds no control. */
 export type ScrollProps = Pick<ViewProps, 'tabIndex'>;
 export type HeadingProps = (level: number) => Pick<ViewProps, 'role'>;
+/** Has a screen reader say `text`, which the element `id` shows, after a control's name. */
+export type DescribedBy = (id: string, text: string) => Pick<PressableProps, 'accessibilityHint'>;
+/** Says what a live region has changed to, where the system does not. */
+export type Announce = (text: string) => void;

@@ -1,11 +1,25 @@
 import type { KeyboardEvent } from 'react';
 import type * as Types from './platformProps.types';
 
+const ARROWS: Record<string, number> = { ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1 };
+
+/** An arrow key moves among tabs, and among radios also chooses. */
+function moveInGroup(event: KeyboardEvent<HTMLElement>, role: 'tab' | 'radio', step: number): void {
+  const group = event.currentTarget.closest('[role=tablist], [role=radiogroup]');
+  const options = [...(group?.querySelectorAll<HTMLElement>(`[role=${role}]:not([aria-disabled])`) ?? [])];
+  const next = options[(options.indexOf(event.currentTarget) + step + options.length) % options.length];
+  event.preventDefault();
+  next?.focus();
+  if (role === 'radio') next?.click();
+}
+
 export const pressProps: Types.PressProps = (role, onPress) =>
   ({
     delayPressIn: 0,
-    // react-native-web presses only buttons with the space bar.
-    onKeyDown(event: KeyboardEvent) {
+    onKeyDown(event: KeyboardEvent<HTMLElement>) {
+      const step = ARROWS[event.key];
+      if (step && (role === 'tab' || role === 'radio')) moveInGroup(event, role, step);
+      // react-native-web presses only buttons with the space bar.
       if (event.key !== ' ' || role === 'button') return;
       event.preventDefault();
       onPress?.();
@@ -17,3 +31,7 @@ export const coveredProps: Types.CoveredProps = (covered) => (covered ? { 'aria-
 export const scrollProps: Types.ScrollProps = { tabIndex: 0 };
 
 export const headingProps: Types.HeadingProps = (level) => ({ role: 'heading', 'aria-level': level });
+
+export const describedBy: Types.DescribedBy = (id) => ({ 'aria-describedby': id }) as object;
+
+export const announce: Types.Announce = () => {};

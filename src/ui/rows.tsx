@@ -1,14 +1,16 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { words } from '../i18n/en/common';
 import { Card, Column, Row } from './Box';
 import { Button } from './Button';
 import { Icon, type LucideIcon } from './Icon';
-import { headingProps } from './platformProps';
-import { Press } from './Press';
+import { LiveText } from './LiveText';
+import { namedByContent } from './namedByContent';
+import { describedBy, headingProps } from './platformProps';
+import { Press, type PressProps } from './Press';
 import { Text } from './Text';
 import { themedStyles } from './theme';
 
@@ -39,7 +41,7 @@ export const Section = ({
   </Card>
 );
 
-const RowText = ({ label, detail, icon }: RowProps): ReactNode => (
+const RowText = ({ label, detail, icon, detailId }: RowProps & { detailId?: string }): ReactNode => (
   <>
     {icon && <Icon icon={icon} tone="muted" />}
     <Column gap="none" grow>
@@ -47,7 +49,7 @@ const RowText = ({ label, detail, icon }: RowProps): ReactNode => (
         {label}
       </Text>
       {detail ? (
-        <Text size="caption" tone="muted">
+        <Text size="caption" tone="muted" id={detailId} aria-hidden={detailId !== undefined}>
           {detail}
         </Text>
       ) : null}
@@ -55,50 +57,43 @@ const RowText = ({ label, detail, icon }: RowProps): ReactNode => (
   </>
 );
 
-export function Toggle({
-  value,
-  onChange,
-  disabled,
-  ...text
-}: RowProps & { value: boolean; onChange: (on: boolean) => void; disabled?: boolean }): ReactNode {
-  const styles = useStyles();
+/** Its label is its name, and its detail is its description. */
+function PressRow({ label, detail, icon, children, ...rest }: RowProps & PressProps): ReactNode {
+  const detailId = useId();
   return (
     <Press
-      role="switch"
-      label={text.label}
-      accessibilityHint={text.detail}
-      aria-checked={value}
-      disabled={disabled}
-      onPress={() => onChange(!value)}
-      style={styles.row}
+      label={label}
+      style={useStyles().row}
+      {...(detail ? { ...namedByContent, ...describedBy(detailId, detail) } : null)}
+      {...rest}
     >
-      <RowText {...text} />
-      <View style={[styles.track, value && styles.trackOn]}>
-        <View style={[styles.thumb, value && styles.thumbOn]} />
-      </View>
+      <RowText label={label} detail={detail} icon={icon} detailId={detailId} />
+      {children}
     </Press>
   );
 }
 
-/** A row that opens a page or starts something. */
-export function LinkRow({
-  onPress,
-  disabled,
-  ...text
-}: RowProps & { onPress: () => void; disabled?: boolean }): ReactNode {
+export function Toggle({
+  value,
+  onChange,
+  ...rest
+}: RowProps & { value: boolean; onChange: (on: boolean) => void; disabled?: boolean }): ReactNode {
+  const styles = useStyles();
   return (
-    <Press
-      label={text.label}
-      accessibilityHint={text.detail}
-      onPress={onPress}
-      disabled={disabled}
-      style={useStyles().row}
-    >
-      <RowText {...text} />
-      <Icon icon={ChevronRight} tone="muted" />
-    </Press>
+    <PressRow role="switch" aria-checked={value} onPress={() => onChange(!value)} {...rest}>
+      <View style={[styles.track, value && styles.trackOn]}>
+        <View style={[styles.thumb, value && styles.thumbOn]} />
+      </View>
+    </PressRow>
   );
 }
+
+/** A row that opens a page or starts something. */
+export const LinkRow = (props: RowProps & { onPress: () => void; disabled?: boolean }): ReactNode => (
+  <PressRow {...props}>
+    <Icon icon={ChevronRight} tone="muted" />
+  </PressRow>
+);
 
 interface StepperProps extends RowProps {
   value: number;
@@ -122,9 +117,9 @@ export function Stepper({ value, min, max, step = 1, format = String, onChange, 
         disabled={value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
       />
-      <Text size="label" weight="bold" center aria-live="polite" style={styles.value}>
+      <LiveText size="label" weight="bold" center style={styles.value}>
         {format(value)}
-      </Text>
+      </LiveText>
       <Button
         iconOnly
         icon={Plus}

@@ -1,8 +1,7 @@
-import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useMemo, type ComponentType, type ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useBoard } from '../../board/context';
+import { useBoard, useComputed } from '../../board/context';
 import { CountdownsTile, TodayTile } from '../../features/calendar';
 import { ChoresTile, useHasChoresTile } from '../../features/chores';
 import { DinnerTile, useHasDinnerTile } from '../../features/dinners';
@@ -41,7 +40,7 @@ const TILES: Record<TileName, ComponentType<TileSize>> = {
 /** Against burn-in, everything moves a little each hour. */
 const Drifting = observer(function Drifting({ height, children }: { height: number; children: ReactNode }): ReactNode {
   const { clock } = useBoard();
-  const hour = useMemo(() => computed(() => +clock.minute.slice(0, 2)), [clock]).get();
+  const hour = useComputed(() => +clock.minute.slice(0, 2), [clock]);
   const offset = (step: number): number => ((step % 3) - 1) * DRIFT;
   return (
     <View style={{ height: height - DRIFT, left: offset(hour), top: offset(Math.floor(hour / 3)) }}>{children}</View>

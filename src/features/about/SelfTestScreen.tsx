@@ -14,6 +14,7 @@ import { selfTestWords as say } from '../../i18n/en/selfTest';
 import { Card, Column, Row } from '../../ui/Box';
 import { Button } from '../../ui/Button';
 import { Icon, type LucideIcon } from '../../ui/Icon';
+import { LiveText } from '../../ui/LiveText';
 import { useGo } from '../../ui/navigation';
 import { Section } from '../../ui/rows';
 import { Columns, Screen } from '../../ui/Screen';
@@ -68,9 +69,9 @@ const Step = observer(function Step({ step }: { step: StepName }): ReactNode {
           <Text size="label" weight="medium">
             {title}
           </Text>
-          <Text size="caption" tone={MARKS[result.state].tone} aria-live="polite">
+          <LiveText size="caption" tone={MARKS[result.state].tone}>
             {statusOf(result, hint)}
-          </Text>
+          </LiveText>
         </Column>
         <Button label={say.tryStep(title)} text={say.try} onPress={run} />
       </Row>

@@ -16,6 +16,7 @@ import { Column, Row } from '../../ui/Box';
 import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/Choice';
 import { Dialog } from '../../ui/Dialog';
+import { LiveText } from '../../ui/LiveText';
 import { useLocale } from '../../ui/locale';
 import { useGo, type ScreenProps } from '../../ui/navigation';
 import { Pager } from '../../ui/Pager';
@@ -127,9 +128,9 @@ export const CalendarScreen = observer(function CalendarScreen({ params }: Scree
       <Row gap="half">
         <Button iconOnly icon={ChevronLeft} label={say.previous[view]} onPress={() => turnTo(page - 1)} />
         <Button iconOnly icon={ChevronRight} label={say.next[view]} onPress={() => turnTo(page + 1)} />
-        <Text weight="bold" lines={2} grow aria-live="polite" size={narrow ? 'label' : 'body'} style={styles.heading}>
+        <LiveText weight="bold" lines={2} grow size={narrow ? 'label' : 'body'} style={styles.heading}>
           {period.name(day, locale, narrow)}
-        </Text>
+        </LiveText>
         {page !== period.number(today, locale) && (
           <Button
             iconOnly={portrait}

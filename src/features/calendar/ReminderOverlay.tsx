@@ -1,6 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { observer } from 'mobx-react-lite';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Reminders } from '../../board/calendar/reminders';
 import { useBoard, useStore } from '../../board/context';
@@ -13,10 +13,10 @@ import { calendarWords as say } from '../../i18n/en/calendar';
 import { words } from '../../i18n/en/common';
 import { Column, Row } from '../../ui/Box';
 import { Button } from '../../ui/Button';
-import { useLayerFocus } from '../../ui/focus';
 import { Icon } from '../../ui/Icon';
 import { Layer } from '../../ui/Layers';
 import { useLocale } from '../../ui/locale';
+import { ModalView } from '../../ui/ModalView';
 import { headingProps, scrollProps } from '../../ui/platformProps';
 import { Text } from '../../ui/Text';
 import { themedStyles, useTheme } from '../../ui/theme';
@@ -75,18 +75,9 @@ const Panel = observer(function Panel({
   const styles = useStyles();
   const { half } = useTheme();
   const hour = +useBoard().clock.minute.slice(0, 2);
-  const panel = useRef<View>(null);
-  useLayerFocus(panel);
   return (
     <View style={styles.scrim}>
-      <View
-        ref={panel}
-        role="alertdialog"
-        aria-modal
-        aria-label={say.reminder}
-        tabIndex={-1}
-        style={[styles.panel, { top: ((hour % 3) - 1) * half }]}
-      >
+      <ModalView role="alertdialog" label={say.reminder} style={[styles.panel, { top: ((hour % 3) - 1) * half }]}>
         <Row gap="half">
           <Icon icon={Bell} tone="accent" />
           <Text size="label" weight="bold" tone="accent" aria-live="assertive" {...headingProps(2)}>
@@ -100,7 +91,7 @@ const Panel = observer(function Panel({
           <More count={due.length - MOST_SHOWN} />
         </ScrollView>
         <Button kind="primary" label={words.dismiss} onPress={onDismiss} />
-      </View>
+      </ModalView>
     </View>
   );
 });
@@ -136,8 +127,6 @@ const useStyles = themedStyles(({ colors, dp, gap, insets, pad, radius }) => ({
     borderWidth: 2,
     borderColor: colors.accent,
     backgroundColor: colors.surface,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   list: { flexGrow: 0, flexShrink: 1 },
   items: { gap: gap * 1.5 },

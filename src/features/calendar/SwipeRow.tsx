@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { Animated, PanResponder, View } from 'react-native';
 import { Icon } from '../../ui/Icon';
-import { NATIVE_DRIVER } from '../../ui/motion';
+import { NATIVE_DRIVER, useReducedMotion } from '../../ui/motion';
 import { themedStyles } from '../../ui/theme';
 
 /** A swipe starts after this many dp leftwards, and counts after that many. */
@@ -20,14 +20,15 @@ export function SwipeRow({ onSwipe, children }: SwipeRowProps): ReactNode {
   const styles = useStyles();
   const [shift, setShift] = useState<Animated.Value | null>(null);
   const swiping = useRef(false);
-  const latest = useRef(onSwipe);
-  useLayoutEffect(() => void (latest.current = onSwipe));
+  const duration = useReducedMotion() ? 0 : 120;
+  const latest = useRef({ onSwipe, duration });
+  useLayoutEffect(() => void (latest.current = { onSwipe, duration }));
 
   const [handlers] = useState(() => {
     const value = new Animated.Value(0);
     function end(): void {
       setTimeout(() => (swiping.current = false));
-      Animated.timing(value, { toValue: 0, duration: 120, useNativeDriver: NATIVE_DRIVER }).start();
+      Animated.timing(value, { toValue: 0, duration: latest.current.duration, useNativeDriver: NATIVE_DRIVER }).start();
     }
     return PanResponder.create({
       onMoveShouldSetPanResponderCapture: (_, { dx, dy }) => -dx > Math.max(SLOP, Math.abs(dy) * 2),
@@ -40,7 +41,7 @@ export function SwipeRow({ onSwipe, children }: SwipeRowProps): ReactNode {
       onPanResponderTerminate: end,
       onPanResponderRelease(_, { dx }) {
         end();
-        if (-dx >= ENOUGH) latest.current();
+        if (-dx >= ENOUGH) latest.current.onSwipe();
       },
     }).panHandlers;
   });

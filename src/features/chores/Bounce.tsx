@@ -1,13 +1,10 @@
-import { createContext, useContext, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Animated } from 'react-native';
-import { NATIVE_DRIVER } from '../../ui/motion';
-
-/** Whether the device asks for less motion. Read once for the screen, not once a row. */
-export const CalmContext = createContext(false);
+import { NATIVE_DRIVER, useReducedMotion } from '../../ui/motion';
 
 /** Makes its child jump whenever `level` rises. */
 export function Bounce({ level, children }: { level: number; children: ReactNode }): ReactNode {
-  const calm = useContext(CalmContext);
+  const calm = useReducedMotion();
   const [scale] = useState(() => new Animated.Value(1));
   const last = useRef(level);
   useEffect(() => {

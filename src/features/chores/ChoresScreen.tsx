@@ -14,13 +14,11 @@ import { words } from '../../i18n/en/common';
 import { Button } from '../../ui/Button';
 import { Empty } from '../../ui/Empty';
 import { useLocale } from '../../ui/locale';
-import { useReducedMotion } from '../../ui/motion';
 import { useGo } from '../../ui/navigation';
 import { PeriodSwitch } from '../../ui/PeriodSwitch';
 import { scrollProps } from '../../ui/platformProps';
 import { Screen } from '../../ui/Screen';
 import { themedStyles, useTheme, type Theme } from '../../ui/theme';
-import { CalmContext } from './Bounce';
 import type { Fit } from './DutyCard';
 import { PersonColumn } from './PersonColumn';
 import { RewardParty } from './RewardParty';
@@ -51,7 +49,6 @@ export const ChoresScreen = observer(function ChoresScreen(): ReactNode {
   const { today, wording } = useLocale();
   const theme = useTheme();
   const styles = useStyles();
-  const calm = useReducedMotion();
   const go = useGo();
   const [offset, setOffset] = useState(0);
   const [winner, setWinner] = useState<Person | null>(null);
@@ -101,23 +98,22 @@ export const ChoresScreen = observer(function ChoresScreen(): ReactNode {
         </>
       }
     >
-      <CalmContext value={calm}>
-        <ScrollView contentContainerStyle={styles.rows} {...scrollProps}>
-          {rows.slice(0, drawn).map((row) => (
-            <View key={row[0]?.id} style={styles.row}>
-              {row.map((person) => (
-                <PersonColumn key={person.id} person={person} date={date} day={day} fit={fit} onCelebrate={setWinner} />
-              ))}
-            </View>
-          ))}
-        </ScrollView>
-      </CalmContext>
+      <ScrollView contentContainerStyle={styles.rows} {...scrollProps}>
+        {rows.slice(0, drawn).map((row) => (
+          <View key={row[0]?.id} style={styles.row}>
+            {row.map((person) => (
+              <PersonColumn key={person.id} person={person} date={date} day={day} fit={fit} onCelebrate={setWinner} />
+            ))}
+          </View>
+        ))}
+      </ScrollView>
+
       {winner && reward && (
         <RewardParty
           person={winner}
           reward={reward}
           stars={chores.starsInWeekOf(date, winner.id)}
-          calm={calm}
+
           onClose={() => setWinner(null)}
         />
       )}

@@ -28,11 +28,13 @@ export const ChoresTile = observer(function ChoresTile(size: TileSize): ReactNod
   const figures = progress.length <= fitting(width, badge + fonts.label.fontSize * 2.6);
   const crowded = progress.length > fitting(width, badge);
   const shown = crowded ? progress.slice(0, fitting(width - fonts.caption.fontSize * 5, badge)) : progress;
+  const said = progress.map(({ person, done, total }) => say.progress(person.name, done, total));
 
   return (
     <Tile
       {...size}
-      label={say.choresLabel(progress.map(({ person, done, total }) => ({ name: person.name, done, total })))}
+      label={`${say.chores}. ${said.join(', ') || say.noChores}`}
+      place={say.chores}
       title={say.chores}
       icon={Star}
       tone="gold"
@@ -46,8 +48,8 @@ export const ChoresTile = observer(function ChoresTile(size: TileSize): ReactNod
           </Text>
         )}
         {shown.map(({ person, done, total }) => (
-          <View key={person.id} style={styles.person}>
-            <View style={[styles.line, !figures && styles.centred]}>
+          <View key={person.id} role="img" aria-label={say.progress(person.name, done, total)} style={styles.person}>
+            <View aria-hidden style={[styles.line, !figures && styles.centred]}>
               <PersonBadge person={person} size={badge} />
               {figures && done === total && <Icon icon={Check} tone={person.color} />}
               {figures && done < total && (

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import Sunrise from 'lucide-react-native/icons/sunrise';
-import { memo, useContext, useEffect, useState, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { WallTime } from '../../domain/dates';
 import type { Person } from '../../domain/records/people';
@@ -10,10 +10,11 @@ import { choreWords as say } from '../../i18n/en/chores';
 import { Icon, type LucideIcon } from '../../ui/Icon';
 import { IconDisc } from '../../ui/IconDisc';
 import { useLocale } from '../../ui/locale';
+import { useReducedMotion } from '../../ui/motion';
 import { Press } from '../../ui/Press';
 import { Text } from '../../ui/Text';
 import { themedStyles, useTheme } from '../../ui/theme';
-import { Bounce, CalmContext } from './Bounce';
+import { Bounce } from './Bounce';
 import { CHORE_PICTURES } from './pictures';
 import { StarBurst } from './StarBurst';
 
@@ -43,7 +44,7 @@ export const DutyCard = memo(function DutyCard(props: DutyCardProps): ReactNode 
   const { choreId, title, time, stars, done, person, fit, onTick } = props;
   const { colors, dp, fonts, target } = useTheme();
   const { wording } = useLocale();
-  const calm = useContext(CalmContext);
+  const calm = useReducedMotion();
   const styles = useStyles();
   const [cheering, setCheering] = useState(false);
   useEffect(() => {

@@ -1,13 +1,14 @@
 import PartyPopper from 'lucide-react-native/icons/party-popper';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Reward } from '../../domain/records/chores';
 import type { Person } from '../../domain/records/people';
 import { choreWords as say } from '../../i18n/en/chores';
 import { Button } from '../../ui/Button';
-import { useLayerFocus } from '../../ui/focus';
 import { IconDisc } from '../../ui/IconDisc';
 import { Layer } from '../../ui/Layers';
+import { ModalView } from '../../ui/ModalView';
+import { useReducedMotion } from '../../ui/motion';
 import { Text } from '../../ui/Text';
 import { themedStyles, useTheme } from '../../ui/theme';
 import { REWARD_PICTURES } from './pictures';
@@ -20,7 +21,6 @@ interface RewardPartyProps {
   person: Person;
   reward: Reward;
   stars: number;
-  calm: boolean;
   onClose: () => void;
 }
 
@@ -31,11 +31,10 @@ export const RewardParty = (props: RewardPartyProps): ReactNode => (
   </Layer>
 );
 
-function Party({ person, reward, stars, calm, onClose }: RewardPartyProps): ReactNode {
+function Party({ person, reward, stars, onClose }: RewardPartyProps): ReactNode {
   const { colors, dp, width, height } = useTheme();
   const styles = useStyles();
-  const panel = useRef<View>(null);
-  useLayerFocus(panel);
+  const calm = useReducedMotion();
   const [volleys, setVolleys] = useState(1);
   useEffect(() => {
     if (volleys === VOLLEYS) return undefined;
@@ -46,12 +45,8 @@ function Party({ person, reward, stars, calm, onClose }: RewardPartyProps): Reac
   const reach = Math.max(width, height) / 2;
 
   return (
-    <View
-      ref={panel}
-      role="dialog"
-      aria-modal
-      aria-label={say.wellDone(person.name)}
-      tabIndex={-1}
+    <ModalView
+      label={say.wellDone(person.name)}
       style={[styles.party, { backgroundColor: colors.hues[person.color].tint }]}
     >
       {!calm &&
@@ -77,7 +72,7 @@ function Party({ person, reward, stars, calm, onClose }: RewardPartyProps): Reac
         {say.starsThisWeek(stars)}
       </Text>
       <Button kind="primary" icon={PartyPopper} label={say.hooray} onPress={onClose} />
-    </View>
+    </ModalView>
   );
 }
 
@@ -89,8 +84,6 @@ const useStyles = themedStyles(({ colors, gap, height, pad }) => ({
     gap,
     padding: pad,
     overflow: 'hidden',
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   halo: { padding: gap, borderRadius: height, backgroundColor: colors.surface },
 }));

@@ -9,6 +9,7 @@ import { Button } from '../../ui/Button';
 import { Empty } from '../../ui/Empty';
 import { Grid } from '../../ui/Grid';
 import { Icon } from '../../ui/Icon';
+import { LiveText } from '../../ui/LiveText';
 import { useLocale } from '../../ui/locale';
 import { Press } from '../../ui/Press';
 import { Text } from '../../ui/Text';
@@ -85,9 +86,7 @@ export function BirthdaysPreview({
           <>
             <Row wrap gap="half">
               <Column gap="none" style={SUMMARY}>
-                <Text weight="bold" aria-live="polite">
-                  {say.ticked(ticked.size)}
-                </Text>
+                <LiveText weight="bold">{say.ticked(ticked.size)}</LiveText>
                 <Text size="caption" tone="muted">
                   {say.found(offered.length, contacts.cards)}
                 </Text>

@@ -1,6 +1,6 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import { useBoard, useStore } from '../../board/context';
 import { TimerControls } from '../../board/timers/controls';
@@ -12,9 +12,9 @@ import { words } from '../../i18n/en/common';
 import { timerWords as say } from '../../i18n/en/timers';
 import { timerName } from '../../i18n/en/timerTile';
 import { Card, Column, Row } from '../../ui/Box';
-import { useLayerFocus } from '../../ui/focus';
 import { Icon } from '../../ui/Icon';
 import { Layer } from '../../ui/Layers';
+import { ModalView } from '../../ui/ModalView';
 import { useReducedMotion } from '../../ui/motion';
 import { headingProps } from '../../ui/platformProps';
 import { Press } from '../../ui/Press';
@@ -96,12 +96,10 @@ function Alarm({ timers }: { timers: readonly Timer[] }): ReactNode {
   const { fonts, portrait } = useTheme();
   const styles = useStyles();
   const ink = useInk();
-  const panel = useRef<View>(null);
-  useLayerFocus(panel);
   const alone = timers.length === 1;
   const size = alone ? 'clock' : 'timer';
   return (
-    <View ref={panel} role="alertdialog" aria-modal aria-label={say.timeIsUp} tabIndex={-1} style={styles.alarm}>
+    <ModalView role="alertdialog" label={say.timeIsUp} style={styles.alarm}>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={[styles.heading, !(portrait && alone) && styles.inRow]}>
           <Bell size={fonts[size].fontSize} />
@@ -114,7 +112,7 @@ function Alarm({ timers }: { timers: readonly Timer[] }): ReactNode {
         ))}
         <Silent />
       </ScrollView>
-    </View>
+    </ModalView>
   );
 }
 
@@ -133,8 +131,6 @@ const useStyles = themedStyles(({ colors, dp, gap, insets, night, pad, radius, t
   alarm: {
     flex: 1,
     backgroundColor: colors.hues.orange[night ? 'tint' : 'solid'],
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   content: {
     flexGrow: 1,

@@ -7,6 +7,5 @@ export const kitchenTileWords = {
   chores: 'Chores',
   noChores: 'None today',
   allDone: 'All done',
-  choresLabel: (people: readonly { name: string; done: number; total: number }[]): string =>
-    `Chores. ${people.map(({ name, done, total }) => `${name}: ${done} of ${total} done`).join(', ') || 'None today'}`,
+  progress: (name: string, done: number, total: number): string => `${name}: ${done} of ${total} done`,
 };

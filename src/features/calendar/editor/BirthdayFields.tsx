@@ -12,6 +12,7 @@ import { Dialog } from '../../../ui/Dialog';
 import { Field } from '../../../ui/Field';
 import { Grid } from '../../../ui/Grid';
 import { Keypad } from '../../../ui/Keypad';
+import { LiveText } from '../../../ui/LiveText';
 import { useLocale } from '../../../ui/locale';
 import { PickerField } from '../../../ui/PickerField';
 import { Columns } from '../../../ui/Screen';
@@ -115,9 +116,9 @@ function YearDialog({ value, onChange, onClose }: DialogProps<number | null>): R
   );
   return (
     <Dialog title={say.birthYear} onClose={onClose} actions={actions}>
-      <Text size="hero" weight="bold" center aria-live="polite">
+      <LiveText size="hero" weight="bold" center>
         {digits.padEnd(4, '–')}
-      </Text>
+      </LiveText>
       <Problem>{problemWith('birthYear', problem)}</Problem>
       <Keypad value={digits} maxLength={5} onChange={type} />
     </Dialog>

@@ -17,6 +17,7 @@ import { TimeField } from '../../../ui/TimeField';
 import { problemWith, type FieldsProps } from './fields';
 
 const FIRST_START = '09:00';
+const ACROSS = { flexDirection: 'row' } as const;
 
 /** `zone` is given when the times are not the board's. */
 export function TimingFields({ draft, problem, zone, onChange }: FieldsProps & { zone: string | null }): ReactNode {
@@ -26,10 +27,9 @@ export function TimingFields({ draft, problem, zone, onChange }: FieldsProps & {
   const { date, endDate, allDay, startTime, endTime } = draft;
   const freq = ruleOf(draft)?.freq;
   const here = zone && !allDay ? inBoardZone(draft, zone, clock.zone) : null;
-  const Dates = phone ? Column : Row;
   return (
     <>
-      <Dates gap="half">
+      <Column gap="half" style={!phone && ACROSS}>
         <DateField grow={!phone} label={say.date} value={date} onChange={(day) => onChange(withDate(draft, day))} />
         <DateField
           grow={!phone}
@@ -39,7 +39,7 @@ export function TimingFields({ draft, problem, zone, onChange }: FieldsProps & {
           onChange={(day) => onChange({ endDate: day === date ? null : day })}
           onClear={() => onChange({ endDate: null })}
         />
-      </Dates>
+      </Column>
       <Toggle
         label={say.allDay}
         value={allDay}

@@ -91,7 +91,7 @@ export const CountdownsTile = observer(function CountdownsTile(size: TileSize): 
   const room = roomIn(theme, size);
   const rows = countdowns.map((one) => rowOf(theme, one, daysBetween(today, one.startDate), room.width));
   const small = rows.some(({ fits }) => fits === 'label');
-  const said = rows.map(({ one, days }) => `${`${one.event.title} ${ageText(one)}`.trim()} – ${say.daysLeft(days)}`);
+  const said = rows.map(({ one, days, age }) => `${`${one.event.title} ${age}`.trim()} – ${say.daysLeft(days)}`);
   const label = [say.upcoming, ...(said.length > 0 ? said : [say.noCountdowns, say.countdownsHint])].join('. ');
   return (
     <Tile {...size} label={label} title={say.upcoming} icon={Hourglass} tone="purple" onPress={() => go.to('Upcoming')}>

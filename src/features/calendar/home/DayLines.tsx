@@ -85,7 +85,7 @@ function EventLine({ line: { entry, style, over, lines, spare }, air }: { line: 
     <View style={[styles.line, { marginTop: air, marginBottom: size.gap }, band]}>
       {party && roomy && entry.detail === '' && <Confetti />}
       {over ? (
-        <View style={[styles.tick, { width: size.mark }]}>
+        <View role="img" aria-label={say.finished} style={[styles.tick, { width: size.mark }]}>
           <Icon icon={Check} tone="muted" size={fonts.label.fontSize} />
         </View>
       ) : (

@@ -52,6 +52,7 @@ export const TodayTile = observer(function TodayTile(size: TileSize): ReactNode 
       <Tile
         {...size}
         label={labelOf(fit)}
+        place={say.calendar}
         title={words.today}
         icon={CalendarDays}
         tone="accent"
