@@ -34,12 +34,14 @@ export async function type(label, text, { enter = false } = {}) {
 
 async function show(context) {
   const view = render(<Root board={context.board} />);
-  await wait(100);
-  async function restart() {
+  // The screens go first, or closing would redraw them after the test has ended.
+  const close = context.board.close.bind(context.board);
+  context.board.close = () => {
     view.unmount();
-    return show(await context.restart());
-  }
-  return { ...context, restart };
+    close();
+  };
+  await wait(100);
+  return { ...context, restart: async () => show(await context.restart()) };
 }
 
 /** The whole app through its native components, on real SQLite. Takes `testBoard`'s options, `records` and `settings`. */

@@ -10,7 +10,7 @@ export const scrollProps: Types.ScrollProps = {};
 
 export const headingProps: Types.HeadingProps = () => ({ role: 'heading' });
 
-export const describedBy: Types.DescribedBy = (_id, text) => ({ accessibilityHint: text });
+export const description: Types.Description = (_id, text) => ({ control: { accessibilityHint: text }, shown: {} });
 
 // Android has live regions and iOS has none.
 export const announce: Types.Announce = (text) => {

@@ -1,4 +1,5 @@
 import type { KeyboardEvent } from 'react';
+import { namedByContent } from './namedByContent';
 import type * as Types from './platformProps.types';
 
 const ARROWS: Record<string, number> = { ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1 };
@@ -32,6 +33,9 @@ export const scrollProps: Types.ScrollProps = { tabIndex: 0 };
 
 export const headingProps: Types.HeadingProps = (level) => ({ role: 'heading', 'aria-level': level });
 
-export const describedBy: Types.DescribedBy = (id) => ({ 'aria-describedby': id }) as object;
+export const description: Types.Description = (id) => ({
+  control: { ...namedByContent, 'aria-describedby': id } as object,
+  shown: { id, 'aria-hidden': true },
+});
 
 export const announce: Types.Announce = () => {};

@@ -8,10 +8,9 @@ import { Card, Column, Row } from './Box';
 import { Button } from './Button';
 import { Icon, type LucideIcon } from './Icon';
 import { LiveText } from './LiveText';
-import { namedByContent } from './namedByContent';
-import { describedBy, headingProps } from './platformProps';
+import { description, headingProps } from './platformProps';
 import { Press, type PressProps } from './Press';
-import { Text } from './Text';
+import { Text, type TextProps } from './Text';
 import { themedStyles } from './theme';
 
 interface RowProps {
@@ -41,7 +40,7 @@ export const Section = ({
   </Card>
 );
 
-const RowText = ({ label, detail, icon, detailId }: RowProps & { detailId?: string }): ReactNode => (
+const RowText = ({ label, detail, icon, detailProps }: RowProps & { detailProps?: TextProps }): ReactNode => (
   <>
     {icon && <Icon icon={icon} tone="muted" />}
     <Column gap="none" grow>
@@ -49,7 +48,7 @@ const RowText = ({ label, detail, icon, detailId }: RowProps & { detailId?: stri
         {label}
       </Text>
       {detail ? (
-        <Text size="caption" tone="muted" id={detailId} aria-hidden={detailId !== undefined}>
+        <Text size="caption" tone="muted" {...detailProps}>
           {detail}
         </Text>
       ) : null}
@@ -59,15 +58,11 @@ const RowText = ({ label, detail, icon, detailId }: RowProps & { detailId?: stri
 
 /** Its label is its name, and its detail is its description. */
 function PressRow({ label, detail, icon, children, ...rest }: RowProps & PressProps): ReactNode {
-  const detailId = useId();
+  const id = useId();
+  const said = detail ? description(id, detail) : undefined;
   return (
-    <Press
-      label={label}
-      style={useStyles().row}
-      {...(detail ? { ...namedByContent, ...describedBy(detailId, detail) } : null)}
-      {...rest}
-    >
-      <RowText label={label} detail={detail} icon={icon} detailId={detailId} />
+    <Press label={label} style={useStyles().row} {...said?.control} {...rest}>
+      <RowText label={label} detail={detail} icon={icon} detailProps={said?.shown} />
       {children}
     </Press>
   );
