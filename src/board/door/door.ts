@@ -9,14 +9,18 @@ export class Door {
   reading: Reading | null = null;
   /** Whether the test indicator is open. */
   testing = false;
+  /** Why the camera last gave up. A notice is gone before anyone who was out comes home. */
+  problem: CameraProblem | null = null;
   private watch: Watch | null = null;
   private running = false;
   private queue: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly board: Board) {
-    makeObservable<Door, 'judge'>(this, {
+    makeObservable<Door, 'judge' | 'note'>(this, {
       reading: observableRef,
       testing: observableRef,
+      problem: observableRef,
+      note: action,
       test: action,
       judge: action,
     });
@@ -53,12 +57,13 @@ export class Door {
     if (this.running) return true;
     this.running = true;
     this.watch = null;
+    this.note(null);
     const watcher = {
       onSample: (cells: Cells) => this.judge(cells),
       onReexpose: () => void (this.watch = null),
       onLost: (problem: CameraProblem) => this.giveUp(problem),
     };
-    const outcome = await this.board.use('camera', (camera) => camera.start(watcher));
+    const outcome = await this.board.use('camera', (camera) => camera.start(watcher, !this.board.presence.idle));
     if (outcome !== 'started') this.giveUp(outcome);
     return outcome === 'started';
   }
@@ -75,8 +80,13 @@ export class Door {
 
   private giveUp(problem: CameraProblem | 'failed'): void {
     if (problem !== 'failed') this.board.notices.warn(say.problems[problem]);
+    this.note(problem === 'failed' ? 'stopped' : problem);
     void this.board.preferences.change({ doorTriggerOn: false });
     void this.inTurn(() => this.stop());
+  }
+
+  private note(problem: CameraProblem | null): void {
+    this.problem = problem;
   }
 
   private judge(cells: Cells): void {

@@ -3,8 +3,10 @@ import {
   CommonResolutions,
   VisionCamera,
   type CameraController,
+  type CameraFrameOutput,
   type CameraSession,
   type Frame,
+  type InterruptionReason,
 } from 'react-native-vision-camera';
 import { provider } from 'react-native-vision-camera-worklets';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -17,24 +19,30 @@ const POINTS = 6;
 const SETTLE_SAMPLES = 3;
 /** A picture that stays near black or white for a minute could hide a rise, so exposure starts afresh, once. */
 const EXTREME = { black: 24, white: 215, samples: 120 };
-/** The other interruptions end by themselves, or do not concern video. */
+/** Fewer frames mean less heat, and longer exposures in the dark. */
+const FRAMES_A_SECOND = 15;
+/** A camera that sends nothing for this long has gone. */
+const SILENCE_MS = 15_000;
 const TAKEN = ['video-device-in-use-by-another-client', 'video-device-not-available-with-multiple-foreground-apps'];
 
-let rig: { session: CameraSession; controller: CameraController | undefined } | null = null;
+let output: CameraFrameOutput | null = null;
+let controller: CameraController | undefined;
+let release: (() => Promise<void>) | null = null;
 let watcher: Watcher | null = null;
+let heard = false;
 let samples = 0;
 let extreme = 0;
 
 /** Auto-exposure cancels a step of light. The detector also works unlocked, so a refusal is ignored. */
-async function lockExposure(controller: CameraController): Promise<void> {
-  if (Platform.OS === 'ios' && controller.device.supportsExposureLocking) return controller.lockCurrentExposure();
-  if (!controller.device.supportsExposureMetering) return;
+async function lockExposure(camera: CameraController): Promise<void> {
+  if (Platform.OS === 'ios' && camera.device.supportsExposureLocking) return camera.lockCurrentExposure();
+  if (!camera.device.supportsExposureMetering) return;
   const centre = VisionCamera.createNormalizedMeteringPoint(0.5, 0.5);
-  await controller.focusTo(centre, { modes: ['AE'], adaptiveness: 'locked', autoResetAfter: null });
+  await camera.focusTo(centre, { modes: ['AE'], adaptiveness: 'locked', autoResetAfter: null });
 }
 
 function deliver(cells: number[]): void {
-  const controller = rig?.controller;
+  heard = true;
   const level = cells.reduce((sum, cell) => sum + cell, 0) / cells.length;
   extreme = level < EXTREME.black || level > EXTREME.white ? extreme + 1 : 0;
   if (extreme === EXTREME.samples) {
@@ -74,11 +82,9 @@ function onFrame(frame: Frame): void {
   }
 }
 
-/** Built once and kept: each frame output leaves a worklet runtime behind. */
-async function build(): Promise<typeof rig> {
-  const input = (await VisionCamera.createDeviceFactory()).getDefaultCamera('front');
-  if (!input) return null;
-  const output = VisionCamera.createFrameOutput({
+/** Made once and kept: each frame output leaves a worklet runtime behind. */
+function makeOutput(): CameraFrameOutput {
+  const made = VisionCamera.createFrameOutput({
     targetResolution: CommonResolutions.VGA_4_3,
     // The default format cannot be read by the CPU on Android.
     pixelFormat: 'yuv',
@@ -88,35 +94,68 @@ async function build(): Promise<typeof rig> {
     enablePhysicalBufferRotation: false,
     enablePreviewSizedOutputBuffers: false,
   });
-  provider.createRuntimeForThread(output.thread).setOnFrameCallback(output, onFrame);
-  const session = await VisionCamera.createCameraSession(false);
-  session.addOnErrorListener(() =>
-    watcher?.onLost(VisionCamera.cameraPermissionStatus === 'authorized' ? 'stopped' : 'denied'),
-  );
-  session.addOnInterruptionStartedListener((reason) => {
-    if (TAKEN.includes(reason)) watcher?.onLost('busy');
-  });
-  const [controller] = await session.configure(
-    [{ input, outputs: [{ output, mirrorMode: 'off' }], constraints: [{ resolutionBias: output }] }],
-    {},
-  );
-  return { session, controller };
+  provider.createRuntimeForThread(made.thread).setOnFrameCallback(made, onFrame);
+  return made;
+}
+
+/** Reports a camera that has stopped sending, and returns the function that ends the watch. */
+function guard(session: CameraSession): () => void {
+  let interruption: InterruptionReason | null = null;
+  const lost = (): void => watcher?.onLost(VisionCamera.cameraPermissionStatus === 'authorized' ? 'stopped' : 'denied');
+  const listeners = [
+    session.addOnErrorListener(lost),
+    session.addOnInterruptionStartedListener((reason) => {
+      interruption = reason;
+      if (TAKEN.includes(reason)) watcher?.onLost('busy');
+    }),
+    session.addOnInterruptionEndedListener(() => {
+      interruption = null;
+      heard = true;
+    }),
+  ];
+  heard = false;
+  const checking = setInterval(() => {
+    // Android calls a camera in use "unknown", and retries for ever. iOS's other reasons, such as heat, pass.
+    if (!heard && interruption === 'unknown') watcher?.onLost('busy');
+    else if (!heard && !interruption) lost();
+    heard = false;
+  }, SILENCE_MS);
+  return () => {
+    clearInterval(checking);
+    listeners.forEach((listener) => listener.remove());
+  };
 }
 
 export const camera: Camera = {
-  async start(next) {
+  async start(next, attended) {
     // After one refusal Android can report "not-determined", so the request's own answer decides.
-    if (VisionCamera.cameraPermissionStatus !== 'authorized' && !(await VisionCamera.requestCameraPermission()))
-      return 'denied';
-    rig ??= await build();
-    if (!rig) return 'missing';
+    const allowed =
+      VisionCamera.cameraPermissionStatus === 'authorized' ||
+      (attended && (await VisionCamera.requestCameraPermission()));
+    if (!allowed) return 'denied';
+    const input = (await VisionCamera.createDeviceFactory()).getDefaultCamera('front');
+    if (!input) return 'missing';
+    output ??= makeOutput();
+    // A new one each time: on Android a session never starts again once its activity has been destroyed.
+    const session = await VisionCamera.createCameraSession(false);
+    const unguard = guard(session);
+    release = async () => {
+      unguard();
+      await session.stop();
+      // Frees the output for the next session.
+      await session.configure([], {}).finally(() => session.dispose());
+    };
+    const constraints = [{ resolutionBias: output }, { fps: FRAMES_A_SECOND }];
+    [controller] = await session.configure([{ input, outputs: [{ output, mirrorMode: 'off' }], constraints }], {});
     watcher = next;
     samples = extreme = 0;
-    await rig.session.start();
+    await session.start();
     return 'started';
   },
   async stop() {
-    watcher = null;
-    await rig?.session.stop();
+    const releasing = release;
+    watcher = release = null;
+    controller = undefined;
+    await releasing?.();
   },
 };

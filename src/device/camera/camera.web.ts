@@ -16,7 +16,7 @@ let release = (): void => {};
 function cellsOf({ data }: ImageData): number[] {
   const cells = new Array<number>(GRID * GRID).fill(0);
   for (let pixel = 0; pixel < SIDE * SIDE; pixel++) {
-    const [red = 0, green = 0, blue = 0] = data.subarray(pixel * 4, pixel * 4 + 3);
+    const [red = 0, green = 0, blue = 0] = [data[pixel * 4], data[pixel * 4 + 1], data[pixel * 4 + 2]];
     const cell = Math.floor(pixel / SIDE / CELL) * GRID + Math.floor((pixel % SIDE) / CELL);
     cells[cell] = (cells[cell] ?? 0) + (0.299 * red + 0.587 * green + 0.114 * blue) / CELL ** 2;
   }

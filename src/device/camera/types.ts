@@ -13,7 +13,7 @@ export interface Watcher {
 
 /** The front camera. Calls must not overlap. */
 export interface Camera {
-  /** Asks for permission if it has to. */
-  start(watcher: Watcher): Promise<'started' | CameraProblem>;
+  /** A tablet asks for permission only if `attended`: with nobody there, the question would cover the show for hours. */
+  start(watcher: Watcher, attended: boolean): Promise<'started' | CameraProblem>;
   stop(): Promise<void>;
 }

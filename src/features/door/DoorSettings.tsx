@@ -6,6 +6,7 @@ import { Door } from '../../board/door/door';
 import { doorWords as say } from '../../i18n/en/door';
 import { useGo } from '../../ui/navigation';
 import { LinkRow, Section, Toggle } from '../../ui/rows';
+import { CameraProblem } from './CameraProblem';
 import { Tuning } from './Tuning';
 
 export const DoorSettings = observer(function DoorSettings(): ReactNode {
@@ -15,7 +16,7 @@ export const DoorSettings = observer(function DoorSettings(): ReactNode {
   return (
     <Section title={say.section} icon={Refrigerator}>
       <Toggle label={say.trigger} detail={say.triggerDetail} value={doorTriggerOn} onChange={(on) => door.turn(on)} />
-      {doorTriggerOn && <Tuning />}
+      {doorTriggerOn ? <Tuning /> : <CameraProblem />}
       <LinkRow label={say.test} onPress={() => go.to('DoorTest')} />
     </Section>
   );

@@ -6,11 +6,12 @@ export const doorWords = {
   onChange: 'Also wake when the view changes',
   onChangeDetail: 'For a tablet on the outside of the door',
   test: 'Test the door',
-  hint: 'Open the fridge. The board wakes when the light passes the mark.',
-  level: 'Light level',
+  hint: 'Open the fridge. The board wakes when a bar passes the orange line.',
   reading: (level: number, threshold: number): string =>
     `Light ${Math.round(level)} · wakes at ${Math.round(threshold)}`,
-  noReading: 'No picture from the camera yet',
+  noReading: 'Starting the camera…',
+  noCamera: 'No camera',
+  history: 'The light over the last 20 seconds',
   watching: 'Watching',
   opened: 'Door opened!',
   problems: {
