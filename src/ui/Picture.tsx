@@ -1,25 +1,33 @@
 import type { ReactNode } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { Image, StyleSheet, type ImageStyle } from 'react-native';
 import type { PictureProps } from './Picture.types';
 
-export const Picture = ({ uri, fit, onLoad, onError }: PictureProps): ReactNode => (
-  <Image source={{ uri }} resizeMethod="resize" fadeDuration={0} onLoad={onLoad} onError={onError} {...FITS[fit]} />
-);
+/** Both systems decode a picture at the size of its view. A small view, stretched, keeps that small. */
+function stretched(times: number, beyond = 1): ImageStyle {
+  const [side, edge] = [`${100 / times}%`, `${50 - 50 / times}%`] as const;
+  return {
+    position: 'absolute',
+    left: edge,
+    top: edge,
+    width: side,
+    height: side,
+    transform: [{ scale: times * beyond }],
+  };
+}
 
 const FITS = {
   whole: { resizeMode: 'contain', style: StyleSheet.absoluteFill },
-  // Decoded at a tenth of the size and stretched, so that it does not count as another full photo.
-  backdrop: {
-    resizeMode: 'cover',
-    blurRadius: 3,
-    style: {
-      position: 'absolute',
-      left: '45%',
-      top: '45%',
-      width: '10%',
-      height: '10%',
-      opacity: 0.45,
-      transform: [{ scale: 10.5 }],
-    },
-  },
+  rough: { resizeMode: 'contain', style: stretched(4) },
+  backdrop: { resizeMode: 'cover', blurRadius: 3, style: { ...stretched(10, 1.05), opacity: 0.6 } },
 } as const;
+
+export const Picture = ({ uri, fit, onLoad, onError }: PictureProps): ReactNode => (
+  <Image
+    source={{ uri }}
+    resizeMethod="resize"
+    fadeDuration={0}
+    onLoad={onLoad && (({ nativeEvent: { source } }) => onLoad(source.width / source.height))}
+    onError={onError}
+    {...FITS[fit]}
+  />
+);

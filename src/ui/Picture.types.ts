@@ -1,7 +1,8 @@
 export interface PictureProps {
   uri: string;
-  /** `backdrop` fills its box, blurred and darkened. */
-  fit: 'whole' | 'backdrop';
-  onLoad?: () => void;
+  /** `rough` is `whole` at less cost in memory. `backdrop` fills its box, blurred and darkened. */
+  fit: 'whole' | 'rough' | 'backdrop';
+  /** Gives the upright picture's width over its height. */
+  onLoad?: (shape: number) => void;
   onError?: () => void;
 }

@@ -1,6 +1,6 @@
 /** Picks are named in `state.picks`. Only those ending in .jpg are pictures. */
 export function fakePhotos() {
-  const state = { files: new Map(), picks: 'cancelled' };
+  const state = { files: new Map(), picks: 'cancelled', bookmarks: [] };
   const picked = (name) => ({
     name,
     keepAs: async (localUri) =>
@@ -14,5 +14,7 @@ export function fakePhotos() {
     write: async (name, bytes) => void state.files.set(name, bytes),
     remove: async (name) => void state.files.delete(name),
     list: async () => [...state.files.keys()],
+    readBookmark: async () => state.bookmarks.at(-1) ?? null,
+    writeBookmark: async (id) => void state.bookmarks.push(id),
   };
 }

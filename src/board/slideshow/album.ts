@@ -9,7 +9,8 @@ import type { Board, Outcome } from '../board';
 import { Bin } from '../safety/bin';
 
 export class Album {
-  progress: { done: number; total: number } | null = null;
+  /** `picking` lasts until the picker answers, which on a tablet includes shrinking every pick. */
+  progress: { done: number; total: number } | 'picking' | null = null;
   private strays = new Set<string>();
 
   constructor(private readonly board: Board) {
@@ -19,12 +20,16 @@ export class Album {
   async add(): Promise<void> {
     const { board } = this;
     if (this.room === 0) return board.notices.warn(say.full);
-    await board.presence.during(async () => {
-      const picked = await board.use('photos', (photos) => photos.pick());
-      if (picked === 'denied')
-        board.notices.warn(say.denied, { label: words.openSettings, run: () => board.system.openSettings() });
-      else if (typeof picked !== 'string') await this.keep(picked).finally(() => this.report(null));
-    });
+    this.report('picking');
+    await board.presence
+      .during(async () => {
+        const picked = await board.use('photos', (photos) => photos.pick());
+        if (picked === 'denied')
+          board.notices.warn(say.denied, { label: words.openSettings, run: () => board.system.openSettings() });
+        else if (picked === 'spoilt') board.notices.warn(say.spoilt);
+        else if (typeof picked !== 'string') await this.keep(picked);
+      })
+      .finally(() => this.report(null));
   }
 
   move(id: string, steps: number): Promise<Outcome> {
@@ -33,12 +38,11 @@ export class Album {
     );
   }
 
-  remove(photo: Photo): Promise<Outcome> {
+  remove(...photos: Photo[]): Promise<Outcome> {
+    const deed = { name: say.some(photos.length), table: 'photos', message: say.removed(photos.length) } as const;
     return this.board
       .get(Bin)
-      .discard<never>({ name: say.photo, table: 'photos', message: say.removed }, (writes) =>
-        writes.remove('photos', photo.id),
-      );
+      .discard<never>(deed, (writes) => photos.forEach(({ id }) => writes.remove('photos', id)));
   }
 
   /** Deletes files that nothing refers to, on their second sighting: a file is written before its record. */
@@ -61,14 +65,14 @@ export class Album {
     const { board } = this;
     const skipped: string[] = [];
     for (const [done, file] of picked.entries()) {
-      if (this.room === 0) return board.notices.warn(say.full);
+      if (this.room === 0) return board.notices.warn(say.leftOut(picked.length - done));
       this.report({ done, total: picked.length });
       const id = newId();
       const localUri = `${id}.jpg`;
       const outcome = await board.use('photos', () => file.keepAs(localUri));
       if (outcome === 'failed') return;
       if (outcome === 'unreadable') {
-        skipped.push(file.name);
+        skipped.push(file.name || say.choice(done + 1));
         continue;
       }
       const stored = await board.commit<never>((writes) =>

@@ -6,24 +6,36 @@ import type { Board } from '../board';
 
 /** A slide takes this long to load, fade in and be seen by the camera. */
 const CHANGE_MS = 2500;
+/** A power cut repeats at most this much of the show. */
+const BOOKMARK_MS = 5 * 60_000;
 
 /** Whose turn it is, in the slide show and on Home's panel alike. */
 export class Show {
-  /** Goes on without end. It starts from the clock, so that restarts do not favour the first photos. */
-  turn: number;
-  /** Ids of photos that could not be read. */
+  /** Counts slides, up and down without end, as a pager needs. */
+  turn = 0;
+  /** False until the place is known at which the last run stopped. */
+  resumed = false;
+  /** The file names of photos that could not be read. */
   readonly unavailable = observable.set<string>();
+  /** The place is a photo and not a number, so that adding and removing others does not move it. */
+  private place: Pick<Photo, 'id' | 'position'> | undefined = undefined;
   private changedAt = -Infinity;
+  private marked: { id?: string; at: number };
 
   constructor(private readonly board: Board) {
-    this.turn = Math.floor(board.clock.now() / 1000 / board.preferences.settings.slideIntervalSec);
-    makeObservable(this, {
+    this.marked = { at: board.system.monotonic() };
+    makeObservable<Show, 'place' | 'index' | 'settle'>(this, {
       turn: observableRef,
+      resumed: observableRef,
+      place: observableRef,
       all: computed,
       readable: computed,
       asleep: computed,
+      index: computed,
       turnTo: action,
-      note: action,
+      settle: action,
+      markUnavailable: action,
+      retry: action,
     });
   }
 
@@ -32,7 +44,7 @@ export class Show {
   }
 
   get readable(): Photo[] {
-    return this.all.filter(({ id }) => !this.unavailable.has(id));
+    return this.all.filter(({ localUri }) => !this.unavailable.has(localUri));
   }
 
   get asleep(): boolean {
@@ -45,16 +57,62 @@ export class Show {
   }
 
   photoAt(turn: number): Photo | undefined {
-    return this.readable.at(turn % this.readable.length || 0);
+    return this.readable.at((this.index + turn - this.turn) % this.readable.length || 0);
   }
 
   turnTo(turn: number): void {
+    this.place = this.photoAt(turn);
     this.turn = turn;
+    this.expectChange();
+    if (this.changedAt - this.marked.at >= BOOKMARK_MS) this.bookmark();
+  }
+
+  /** Tells the door trigger that the screen's own light is about to change. */
+  expectChange(): void {
     this.changedAt = this.board.system.monotonic();
   }
 
-  note(id: string, readable: boolean): void {
-    if (readable) this.unavailable.delete(id);
-    else this.unavailable.add(id);
+  markUnavailable({ localUri }: Photo): void {
+    this.unavailable.add(localUri);
+  }
+
+  /** A photo can fail once for want of memory, and must not be left out for months because of it. */
+  retry(): void {
+    this.unavailable.clear();
+  }
+
+  async resume(): Promise<void> {
+    if (this.resumed) return;
+    const reading = this.board.capability('photos').then((photos) => photos.readBookmark());
+    this.settle(await reading.catch(() => null));
+  }
+
+  /** Notes the place outside the database. If that fails, the next run only starts earlier. */
+  bookmark(): void {
+    const id = this.place?.id;
+    if (!id || id === this.marked.id) return;
+    this.marked = { id, at: this.board.system.monotonic() };
+    this.board
+      .capability('photos')
+      .then((photos) => photos.writeBookmark(id))
+      .catch(() => {});
+  }
+
+  /** When the photo has gone, the one after it takes its turn. */
+  private get index(): number {
+    const { place, readable } = this;
+    if (!place) return 0;
+    const exact = readable.findIndex(({ id }) => id === place.id);
+    return exact >= 0
+      ? exact
+      : Math.max(
+          0,
+          readable.findIndex(({ position }) => position >= place.position),
+        );
+  }
+
+  private settle(id: string | null): void {
+    if (id) this.place ??= this.board.records.photos.get(id);
+    this.resumed = true;
   }
 }

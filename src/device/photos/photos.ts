@@ -1,59 +1,40 @@
 import {
+  CachesDirectoryPath,
   DocumentDirectoryPath,
   exists,
   mkdir,
   moveFile,
   readFile,
   readdir,
-  stat,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { fromByteArray, toByteArray } from 'base64-js';
-import { launchImageLibrary, type Asset } from 'react-native-image-picker';
-import { LONGEST_SIDE } from '../../domain/records/photos';
+import { pickFiles, type PickedFile } from './picker';
 import type { Photos, PickedPhoto } from './types';
 
 // Worked out at each start, because iOS moves the app's folder on update.
 const FOLDER = `${DocumentDirectoryPath}/photos`;
-/** The picker decodes every pick at full size. */
-const AT_ONCE = 20;
+const BOOKMARK = `${CachesDirectoryPath}/slide-show-bookmark`;
 
 const pathOf = (name: string): string => `${FOLDER}/${name}`;
 const makeFolder = (): Promise<void> => mkdir(FOLDER, { NSURLIsExcludedFromBackupKey: true });
 
-const picked = ({ uri, fileName, width }: Asset): PickedPhoto => ({
-  name: fileName ?? '',
+const picked = ({ name, path }: PickedFile): PickedPhoto => ({
+  name,
   async keepAs(localUri) {
     // The picker's copy lies in a cache that the system purges.
-    const source = decodeURIComponent((uri ?? '').replace('file://', ''));
-    if (!source || !width || width < 0 || !(await exists(source)) || (await stat(source)).size === 0)
-      return 'unreadable';
+    if (!path || !(await exists(path))) return 'unreadable';
     await makeFolder();
-    await moveFile(source, pathOf(localUri));
+    await moveFile(path, pathOf(localUri));
     return 'kept';
   },
 });
 
 export const photos: Photos = {
   async pick() {
-    const {
-      didCancel,
-      errorCode,
-      errorMessage,
-      assets = [],
-    } = await launchImageLibrary({
-      mediaType: 'photo',
-      selectionLimit: AT_ONCE,
-      maxWidth: LONGEST_SIDE,
-      maxHeight: LONGEST_SIDE,
-      quality: 0.8,
-      // Otherwise iOS can return HEIC bytes named .jpg.
-      assetRepresentationMode: 'compatible',
-    });
-    if (errorCode === 'permission') return 'denied';
-    if (errorCode) throw new Error(errorMessage ?? errorCode);
-    return didCancel || assets.length === 0 ? 'cancelled' : assets.map(picked);
+    const files = await pickFiles();
+    return typeof files === 'string' ? files : files.map(picked);
   },
   // The system decodes a picture at the size it is shown in, so a tablet needs no thumbnail files.
   open: async (localUri) =>
@@ -67,4 +48,6 @@ export const photos: Photos = {
     if (await exists(pathOf(name))) await unlink(pathOf(name));
   },
   list: async () => ((await exists(FOLDER)) ? readdir(FOLDER) : []),
+  readBookmark: async () => ((await exists(BOOKMARK)) ? readFile(BOOKMARK, 'utf8') : null),
+  writeBookmark: (id) => writeFile(BOOKMARK, id, 'utf8'),
 };

@@ -4,11 +4,23 @@ import { chooseFiles } from '../files/chooser.web';
 import type { Photos } from './types';
 
 const FILES = 'files';
+const BOOKMARK = 'slide-show-bookmark';
 
-/** Opened for each use, since browsers drop idle connections. */
+let connection: Promise<IDBPDatabase> | null = null;
+let users = 0;
+
+/** Shared by jobs that overlap, as a grid's do, and then closed, since browsers drop idle connections. */
 async function stored<T>(job: (db: IDBPDatabase) => Promise<T>): Promise<T> {
-  const db = await openDB('photos', 1, { upgrade: (fresh) => fresh.createObjectStore(FILES) });
-  return job(db).finally(() => db.close());
+  const opening = (connection ??= openDB('photos', 1, { upgrade: (fresh) => fresh.createObjectStore(FILES) }));
+  users++;
+  try {
+    return await job(await opening);
+  } finally {
+    if (--users === 0) {
+      connection = null;
+      (await opening).close();
+    }
+  }
 }
 
 /** An image element applies the EXIF orientation, so the copy is upright. Null if it is no picture. */
@@ -58,6 +70,8 @@ export const photos: Photos = {
       // A backup from a tablet brings no thumbnails.
       const full = await photos.read(localUri);
       bytes = full && (await shrunk(blobOf(full), THUMBNAIL_SIDE));
+      // If it cannot be stored, it is made again next time.
+      if (bytes) await photos.write(thumbnailName(localUri), bytes).catch(() => {});
     }
     if (!bytes) return null;
     const uri = URL.createObjectURL(blobOf(bytes));
@@ -72,4 +86,6 @@ export const photos: Photos = {
     }),
   remove: (name) => stored((db) => db.delete(FILES, name)),
   list: () => stored(async (db) => (await db.getAllKeys(FILES)) as string[]),
+  readBookmark: async () => localStorage.getItem(BOOKMARK),
+  writeBookmark: async (id) => localStorage.setItem(BOOKMARK, id),
 };

@@ -1,48 +1,30 @@
-import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
-import { useBoard, useStore } from '../../board/context';
-import { Show } from '../../board/slideshow/show';
-import { photoTileWords as say } from '../../i18n/en/photosTile';
-import { Icon } from '../../ui/Icon';
+import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useBoard } from '../../board/context';
 import { loadable } from '../../ui/loadable';
-import { useGo } from '../../ui/navigation';
-import { Press } from '../../ui/Press';
-import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import type { TileSize } from '../../ui/Tile';
+import { Invitation } from './Invitation';
 
-const Slides = loadable(async () => (await import('./Slides')).Slides);
+const Rotating = loadable<TileSize>(async () => (await import('./RotatingTile')).RotatingTile);
+
+/** At a start, today's events come first. On later visits to Home the photo shows at once. */
+const HOLD_BACK_MS = 100;
+let started = false;
 
 export const PhotoTile = observer(function PhotoTile(size: TileSize): ReactNode {
-  const { presence } = useBoard();
-  const { colors, radius, half, dp } = useTheme();
-  const go = useGo();
-  const empty = useStore(Show).readable.length === 0;
+  const empty = useBoard().records.photos.all.length === 0;
+  const { colors, radius } = useTheme();
+  const [due, setDue] = useState(started);
+  useEffect(() => {
+    if (empty) return;
+    const timeout = setTimeout(() => setDue((started = true)), HOLD_BACK_MS);
+    return () => clearTimeout(timeout);
+  }, [empty]);
   return (
-    <Press
-      label={empty ? say.invite : say.title}
-      onPress={() => (empty ? go.to('Photos') : presence.rest())}
-      style={{
-        ...size,
-        alignItems: 'center',
-        justifyContent: 'center',
-        gap: half,
-        borderRadius: radius,
-        overflow: 'hidden',
-        backgroundColor: colors.raised,
-      }}
-    >
-      {empty ? (
-        <>
-          <Icon icon={ImagePlus} tone="muted" size={dp(44)} />
-          <Text size="label" tone="muted" weight="medium" center>
-            {say.invite}
-          </Text>
-        </>
-      ) : (
-        <Slides small />
-      )}
-    </Press>
+    <View style={{ ...size, borderRadius: radius, overflow: 'hidden', backgroundColor: colors.raised }}>
+      {empty ? <Invitation {...size} /> : due && <Rotating {...size} />}
+    </View>
   );
 });

@@ -1,39 +1,66 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useBoard, useStore } from '../../board/context';
+import { useStore } from '../../board/context';
+import { Addresses } from '../../board/slideshow/addresses';
 import { Show } from '../../board/slideshow/show';
 import type { Photo } from '../../domain/records/photos';
 import { Picture } from '../../ui/Picture';
 
-function useAddress({ id, localUri }: Photo, small: boolean): string | null {
-  const board = useBoard();
-  const [opened, setOpened] = useState<{ localUri: string; uri: string } | null>(null);
-  useEffect(() => {
-    let wanted = true;
-    const opening = board.use('photos', (photos) => photos.open(localUri, small));
-    void opening.then((picture) => {
-      if (!picture) board.get(Show).note(id, false);
-      else if (picture !== 'failed' && wanted) setOpened({ localUri, uri: picture.uri });
-    });
-    return () => {
-      wanted = false;
-      void opening.then((picture) => picture !== 'failed' && picture?.release());
-    };
-  }, [board, id, localUri, small]);
-  return opened?.localUri === localUri ? opened.uri : null;
+function useAddress(photo: Photo, small: boolean): string | null {
+  const addresses = useStore(Addresses);
+  const [, redraw] = useState<string | null>(null);
+  useEffect(() => addresses.hold(photo, small, () => redraw(addresses.of(photo, small))), [addresses, photo, small]);
+  return addresses.of(photo, small);
 }
 
+export interface PhotoViewProps {
+  photo: Photo;
+  /** A `small` view shows the thumbnail. A `rough` one is as large as a `full` one, and stands in for it. */
+  size: 'small' | 'rough' | 'full';
+  /** Where a photo of this shape should lie, from the middle. */
+  shift?: (shape: number) => { x: number; y: number };
+  onLoad?: () => void;
+}
+
+/** Known once a photo has been drawn, so that the next view of it starts in the right place. */
+const shapes = new WeakMap<Photo, number>();
+
 /** The whole photo, with a blurred and darkened copy in the spare space. */
-export function PhotoView({ photo, small, onLoad }: { photo: Photo; small: boolean; onLoad?: () => void }): ReactNode {
+export function PhotoView({ photo, size, shift, onLoad }: PhotoViewProps): ReactNode {
   const show = useStore(Show);
   const backdrop = useAddress(photo, true);
-  const whole = useAddress(photo, small);
+  const whole = useAddress(photo, size !== 'full');
+  const [shape, setShape] = useState(shapes.get(photo));
+  const at = shift && shape ? shift(shape) : null;
+  function loaded(found: number): void {
+    shapes.set(photo, found);
+    if (shift) setShape(found);
+    onLoad?.();
+  }
+  const picture = whole && (
+    <Picture
+      uri={whole}
+      fit={size === 'rough' ? 'rough' : 'whole'}
+      onLoad={loaded}
+      onError={() => show.markUnavailable(photo)}
+    />
+  );
   return (
-    <View style={[StyleSheet.absoluteFill, styles.ground]}>
+    <View style={styles.ground}>
       {backdrop && <Picture uri={backdrop} fit="backdrop" />}
-      {whole && <Picture uri={whole} fit="whole" onLoad={onLoad} onError={() => show.note(photo.id, false)} />}
+      {shift ? (
+        <View style={[styles.fill, at ? { transform: [{ translateX: at.x }, { translateY: at.y }] } : styles.unseen]}>
+          {picture}
+        </View>
+      ) : (
+        picture
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ ground: { backgroundColor: 'black', overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  ground: { position: 'absolute', width: '100%', height: '100%', backgroundColor: 'black', overflow: 'hidden' },
+  fill: { flex: 1 },
+  unseen: { opacity: 0 },
+});

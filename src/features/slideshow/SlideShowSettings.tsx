@@ -1,17 +1,20 @@
 import Images from 'lucide-react-native/icons/images';
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useBoard } from '../../board/context';
 import { photoWords as say } from '../../i18n/en/photos';
 import { Row } from '../../ui/Box';
 import { useGo } from '../../ui/navigation';
 import { LinkRow, Section, Stepper, Toggle } from '../../ui/rows';
 import { TimeField } from '../../ui/TimeField';
+import { screens } from './screens';
 
 export const SlideShowSettings = observer(function SlideShowSettings(): ReactNode {
   const { preferences, records } = useBoard();
   const { settings } = preferences;
   const go = useGo();
+  // If this fails, it fails again and says so when the row is tapped.
+  useEffect(() => void screens.Photos.load().catch(() => {}), []);
   return (
     <Section title={say.show} icon={Images}>
       <LinkRow label={say.title} detail={say.total(records.photos.all.length)} onPress={() => go.to('Photos')} />

@@ -2,36 +2,50 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useBoard, useStore } from '../../board/context';
 import { Show } from '../../board/slideshow/show';
-import type { Photo } from '../../domain/records/photos';
 import { FadeIn } from '../../ui/FadeIn';
-import { PhotoView } from './PhotoView';
+import { PhotoView, type PhotoViewProps } from './PhotoView';
 
-function Slide({ photo, small }: { photo: Photo; small: boolean }): ReactNode {
-  const [loaded, setLoaded] = useState(false);
-  return (
-    <FadeIn shown={loaded}>
-      <PhotoView photo={photo} small={small} onLoad={() => setLoaded(true)} />
-    </FadeIn>
-  );
+type SlidesProps = Pick<PhotoViewProps, 'size' | 'shift'>;
+
+interface Slide extends Pick<PhotoViewProps, 'photo' | 'size'> {
+  /** Grows with each slide, so that a photo which comes round again also fades in again. */
+  key: number;
+  shown: boolean;
 }
 
-/** Advances by itself. The new photo fades in over the last, so two are decoded at most. */
-export const Slides = observer(function Slides({ small = false }: { small?: boolean }): ReactNode {
+/** Advances by itself. A photo fades in over the last one that showed, so two are decoded at most. */
+export const Slides = observer(function Slides({ size, shift }: SlidesProps): ReactNode {
   const show = useStore(Show);
   const { slideIntervalSec } = useBoard().preferences.settings;
-  const { turn } = show;
-  const photo = show.photoAt(turn);
+  const { turn, resumed } = show;
+  const photo = resumed ? show.photoAt(turn) : undefined;
   const rotates = show.readable.length > 1;
 
+  useEffect(() => void show.resume(), [show]);
   useEffect(() => {
     if (!rotates) return;
     const timeout = setTimeout(() => show.turnTo(turn + 1), slideIntervalSec * 1000);
     return () => clearTimeout(timeout);
   }, [show, turn, rotates, slideIntervalSec]);
 
-  // The key grows with each slide, so that a photo which comes round again also fades in again.
-  const [stack, setStack] = useState<{ photo: Photo; key: number }[]>([]);
+  // The show starts on the picture that was tapped or swiped in, and sharpens it.
+  const [stack, setStack] = useState<Slide[]>(
+    photo && size === 'full' ? [{ photo, size: 'rough', key: 0, shown: true }] : [],
+  );
   const top = stack.at(-1);
-  if (photo && photo.id !== top?.photo.id) setStack([...stack.slice(-1), { photo, key: (top?.key ?? 0) + 1 }]);
-  return stack.map((slide) => <Slide key={slide.key} photo={slide.photo} small={small} />);
+  if (photo && (photo.localUri !== top?.photo.localUri || size !== top.size))
+    setStack([
+      ...stack.filter(({ shown }) => shown).slice(-1),
+      { photo, size, key: (top?.key ?? 0) + 1, shown: false },
+    ]);
+
+  function reveal(key: number): void {
+    show.expectChange();
+    setStack((slides) => slides.map((slide) => (slide.key === key ? { ...slide, shown: true } : slide)));
+  }
+  return stack.map((slide) => (
+    <FadeIn key={slide.key} shown={slide.shown}>
+      <PhotoView photo={slide.photo} size={slide.size} shift={shift} onLoad={() => reveal(slide.key)} />
+    </FadeIn>
+  ));
 });

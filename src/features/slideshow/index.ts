@@ -1,11 +1,7 @@
 import { loadable } from '../../ui/loadable';
-import type { Screens } from '../../ui/navigation';
 
 export { PhotoTile } from './PhotoTile';
+export { screens } from './screens';
 
 export const SlideShowOverlay = loadable(async () => (await import('./SlideShowOverlay')).SlideShowOverlay);
 export const SlideShowSettings = loadable<object>(async () => (await import('./SlideShowSettings')).SlideShowSettings);
-
-export const screens: Screens<'Photos'> = {
-  Photos: loadable(async () => (await import('./PhotosScreen')).PhotosScreen),
-};

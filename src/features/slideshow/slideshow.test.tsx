@@ -1,6 +1,8 @@
-import { act } from '@testing-library/react-native';
+import { act, fireEvent } from '@testing-library/react-native';
 import { control, openApp, press, screen, tap, wait } from '../../../test/app';
+import { Image, StyleSheet } from 'react-native';
 import { Album } from '../../board/slideshow/album';
+import { Show } from '../../board/slideshow/show';
 
 const show = () => screen.queryByLabelText('Slide show');
 
@@ -33,6 +35,9 @@ test('check 10: with the camera refused, the toggle stays off and the notice app
   await tap('switch', 'Door trigger');
   expect(control('switch', 'Door trigger')).not.toBeChecked();
   expect(screen.getByText('Camera access needed for door detection.')).toBeOnTheScreen();
+  // The reason outlasts the notice.
+  await wait(60_000);
+  expect(screen.getByText('Camera access needed for door detection.')).toBeOnTheScreen();
 });
 
 test('a file that is no picture is named, a lost one is unavailable, and only stray files are swept', async () => {
@@ -44,10 +49,12 @@ test('a file that is no picture is named, a lost one is unavailable, and only st
   await wait(50);
   expect(screen.getByText(/menu\.pdf/)).toBeOnTheScreen();
   const [lost, binned] = board.records.photos.all;
-  await press('Delete photo 2');
+  await tap('checkbox', 'Photo 2');
+  await press('Delete photos');
   state.files.delete(lost.localUri);
   state.files.set('stray.jpg', new Uint8Array(1));
   await tap('tab', 'Home');
+  await wait(100);
   await press('Choose family photos');
   expect(screen.getByText('Unavailable')).toBeOnTheScreen();
   await board.get(Album).sweep();
@@ -62,4 +69,50 @@ test('refused photo access links to the system’s settings', async () => {
   await press('Add photos');
   await press('Open system settings');
   expect(system.state.settingsOpened).toBe(1);
+});
+
+async function withPhotos(count) {
+  const app = await openApp({ settings: { slideIntervalSec: 60, idleMinutes: 30 } });
+  app.fakes.photos.state.picks = Array.from({ length: count }, (_, n) => `${n}.jpg`);
+  await press('Choose family photos');
+  await press('Add photos');
+  await wait(50);
+  return { ...app, photos: app.board.get(Show).all };
+}
+
+const pictures = () => screen.UNSAFE_getAllByType(Image).filter(({ props }) => props.style === StyleSheet.absoluteFill);
+const showing = () => pictures().map(({ props }) => props.source.uri.replace('file:///', ''));
+
+test('a ticked photo moves, and several are deleted together', async () => {
+  const { board, photos } = await withPhotos(4);
+  const order = () => board.get(Show).all.map(({ id }) => photos.findIndex((photo) => photo.id === id));
+  await tap('checkbox', 'Photo 4');
+  await press('Move photo to the start');
+  await press('Move photo later');
+  expect(order()).toEqual([0, 3, 1, 2]);
+  await tap('checkbox', 'Photo 3');
+  await press('Delete photos');
+  expect(order()).toEqual([0, 2]);
+});
+
+test('the show keeps its place through changes and a restart, and notes it only every five minutes', async () => {
+  const { board, fakes, photos, restart } = await withPhotos(9);
+  await press('Play the slide show');
+  for (let slide = 0; slide < 7; slide++) await wait(60_000);
+  expect(fakes.photos.state.bookmarks).toEqual([photos[5].id]);
+  await act(() => board.get(Album).remove(photos[0]));
+  expect(showing().at(-1)).toBe(photos[7].localUri);
+  await restart();
+  await wait(100);
+  expect(showing()).toEqual([photos[5].localUri]);
+});
+
+test('an unreadable photo is passed over with the last one still showing', async () => {
+  const { photos } = await withPhotos(3);
+  await press('Play the slide show');
+  fireEvent(pictures()[0], 'load', { nativeEvent: { source: { width: 4, height: 3 } } });
+  await press('Next photo');
+  fireEvent(pictures()[1], 'error');
+  await wait();
+  expect(showing()).toEqual([photos[0].localUri, photos[2].localUri]);
 });
