@@ -1,5 +1,8 @@
-import { button, expect, homeShows, test } from './support/board';
+import { aNote } from '../test/records';
+import { expectAccessible, expectTidy } from './support/audit';
+import { SIZES, button, expect, goHome, homeShows, seed, test } from './support/board';
 import { launchOptions } from './support/browser';
+import { storePhotos } from './support/photos';
 
 test.use({
   launchOptions: { ...launchOptions, args: [...launchOptions.args, '--host-resolver-rules=MAP fridge.test 127.0.0.1'] },
@@ -86,4 +89,88 @@ test('storage that will not open says so, and the board starts by itself once it
   await page.evaluate(() => delete indexedDB.open);
   await page.clock.runFor(30_000);
   await homeShows(page);
+});
+
+/** Leaves the app, so that its connections close, deletes some of its databases, and opens it again. */
+async function lose(page, site, names) {
+  await page.goto(`${site}icon.svg`);
+  for (const name of names)
+    await page.evaluate((lost) => new Promise((gone) => (indexedDB.deleteDatabase(lost).onsuccess = gone)), name);
+  await page.goto(site);
+}
+
+/** Waits until the Photos screen has drawn this many different pictures. */
+async function expectPhotos(page, count) {
+  await goHome(page);
+  await row(page, 'Settings').click();
+  await row(page, 'Photos').click();
+  function drawn() {
+    const pixel = Object.assign(document.createElement('canvas'), { width: 1, height: 1 }).getContext('2d');
+    const colorOf = (image) => (pixel.drawImage(image, 0, 0, 1, 1), String(pixel.getImageData(0, 0, 1, 1).data));
+    return new Set([...document.images].filter((image) => image.naturalWidth > 0).map(colorOf)).size;
+  }
+  await expect(page.getByRole('heading', { name: 'Photos', level: 1 })).toBeVisible();
+  await expect.poll(() => page.evaluate(drawn)).toBe(count);
+  await button(page, 'Back').click();
+}
+
+test('a lost database is offered the daily snapshot, which brings back records and photos', async ({
+  page,
+  open,
+  site,
+}) => {
+  await open();
+  await seed(page, { notes: [aNote('Plumber', { pinned: true })], photos: await storePhotos(page, 2) });
+  await row(page, 'Settings').click();
+  await expect(row(page, 'Back up now')).toBeVisible();
+  await expect(async () => {
+    await page.clock.fastForward('01:00');
+    await page.keyboard.press('Shift');
+    await expect(page.getByText('The last is from 10 March 2027')).toBeAttached({ timeout: 500 });
+  }).toPass();
+
+  await lose(page, site, ['board']);
+  await expect(page.getByLabel('Notes: 1 in the copy, 0 on the board now')).toBeVisible();
+  for (const [name, size] of Object.entries(SIZES).reverse()) {
+    await page.setViewportSize(size);
+    await expectTidy(page, name);
+  }
+  await expectAccessible(page, 'offer');
+  await button(page, 'Restore the copy').click();
+  await expect(page.getByText('The board is restored from its daily copy.')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('Plumber')).toBeVisible();
+  await row(page, 'Settings').click();
+  await expectPhotos(page, 2);
+});
+
+test('a backup brings photos to an erased board, and undoing a restore brings back those it took', async ({
+  page,
+  open,
+  site,
+}) => {
+  async function backUp() {
+    await row(page, 'Settings').click();
+    const [download] = await Promise.all([page.waitForEvent('download'), row(page, 'Back up now').click()]);
+    return download.path();
+  }
+  async function restore(file) {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), row(page, 'Restore from backup').click()]);
+    await chooser.setFiles(file);
+    await button(page, 'Restore').click();
+    await expect(page.getByText('The board is restored.')).toBeVisible();
+  }
+  await open();
+  const empty = await backUp();
+  await seed(page, { photos: await storePhotos(page, 3) });
+  const full = await backUp();
+
+  await lose(page, site, ['board', 'photos']);
+  await row(page, 'Settings').click();
+  await restore(full);
+  await expectPhotos(page, 3);
+  await restore(empty);
+  await button(page, 'Undo').click();
+  await expect(page.getByText('Undone.')).toBeVisible();
+  await expectPhotos(page, 3);
 });

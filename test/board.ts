@@ -10,6 +10,7 @@ import { fakeNotifications } from './fakes/notifications';
 import { fakePhotos } from './fakes/photos';
 import { fakeScreen } from './fakes/screen';
 import { fakeShare } from './fakes/share';
+import { fakeSnapshots } from './fakes/snapshots';
 import { fakeSound } from './fakes/sound';
 import { fakeSystem } from './fakes/system';
 
@@ -39,6 +40,7 @@ export function fakeDevice(options = {}) {
     photos: fakePhotos(),
     screen: fakeScreen(),
     share: fakeShare(),
+    snapshots: fakeSnapshots(),
     sound: fakeSound(),
   };
   const system = fakeSystem(options);

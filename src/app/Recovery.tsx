@@ -3,12 +3,15 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { eraseStorage, isDamage } from '../data/storage';
 import { NewerDataError } from '../data/storage.types';
 import { words } from '../i18n/en/common';
 import { shellWords as say } from '../i18n/en/shell';
+import { snapshotWords } from '../i18n/en/snapshot';
 import { Button } from '../ui/Button';
 import { Empty } from '../ui/Empty';
 import { useTheme } from '../ui/theme';
+import { DATABASE } from './boot';
 
 const RECOVER_MS = 8000;
 const REOPEN_MS = 30_000;
@@ -37,6 +40,10 @@ export function CannotOpen({ error, onRetry }: { error: unknown; onRetry: () => 
     <View role="alert" style={{ flex: 1, backgroundColor: useTheme().colors.background }}>
       {error instanceof NewerDataError ? (
         <Empty icon={Download} title={say.newerTitle} hint={words.newerData} />
+      ) : isDamage(error) ? (
+        <Empty icon={HardDrive} title={snapshotWords.damagedTitle} hint={snapshotWords.cannotOpen}>
+          <Button kind="primary" label={snapshotWords.repair} onPress={() => eraseStorage(DATABASE).then(onRetry)} />
+        </Empty>
       ) : (
         <Empty icon={HardDrive} title={say.openFailedTitle} hint={say.openFailedDetail}>
           <Button kind="primary" label={words.tryAgain} onPress={onRetry} />

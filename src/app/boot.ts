@@ -4,7 +4,7 @@ import { openData } from '../data/data';
 import { openStorage } from '../data/storage';
 import { device } from '../device/device';
 
-const DATABASE = 'board';
+export const DATABASE = 'board';
 
 export async function boot(): Promise<Board> {
   return createBoard({ data: await openData(await openStorage(DATABASE)), device });

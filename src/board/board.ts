@@ -1,3 +1,4 @@
+import { createAtom } from 'mobx';
 import type { Data, Plan } from '../data/data';
 import type { Mirror } from '../data/mirror';
 import { NewerDataError } from '../data/storage.types';
@@ -28,6 +29,8 @@ export class Board {
   readonly notices = new Notices();
   readonly preferences: Preferences;
   readonly presence: Presence;
+  /** Reports each write that storage has refused. */
+  readonly failedWrites = createAtom('failed writes');
   private readonly stores = new Map<StoreClass<unknown>, unknown>();
   private readonly reported = new Set<CapabilityName>();
   private readonly cleanUps: (() => void)[] = [];
@@ -58,6 +61,7 @@ export class Board {
     } catch (error) {
       console.warn('Write failed', error);
       this.notices.warn(error instanceof NewerDataError ? words.newerData : words.notSaved);
+      this.failedWrites.reportChanged();
       return { ok: false, problem: NOT_SAVED };
     }
   }

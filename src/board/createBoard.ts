@@ -1,6 +1,7 @@
 import type { Data } from '../data/data';
 import type { Device } from '../device/types';
 import { SETTINGS_ID } from '../domain/records/settings';
+import { SNAPSHOT_MARK } from '../domain/safety/snapshotMark';
 import { defaultShortcuts } from '../domain/shortcutDefaults';
 import { Board } from './board';
 
@@ -12,6 +13,8 @@ export async function createBoard({ data, device }: { data: Data; device: Device
     await board.commit((writes) => {
       if (!isNew()) return;
       writes.put('settings', board.preferences.settings);
+      // If the board is not new but has lost its settings, it may have lost more.
+      writes.remove('upkeep', SNAPSHOT_MARK);
       if (board.records.shortcutKeys.all.length === 0)
         defaultShortcuts().forEach((key) => writes.put('shortcutKeys', key));
     });

@@ -3,6 +3,7 @@ import { recordFrom, sameRecord } from '../domain/records/rows';
 import { MIRRORED_TABLES, TABLES } from '../domain/records/tables';
 import type { AnyRecord, Change, MirroredTable, Records, TableName } from '../domain/records/tables';
 import { emptyMirror, type Mirror } from './mirror';
+import type { Repair } from './repair';
 import { StaleDataError, type Storage, type Where } from './storage.types';
 import type { Writer } from './writer';
 
@@ -32,6 +33,7 @@ export interface Data {
   warmUp(): Promise<unknown>;
   /** How many stored rows could not be read. */
   unreadable(): number;
+  repair(): Promise<Repair>;
   readonly followLead: Storage['followLead'];
   close(): void;
 }
@@ -113,14 +115,16 @@ export async function openData(storage: Storage): Promise<Data> {
         .catch(() => {}),
   );
 
-  return {
+  const data: Data = {
     records: mirror,
     commit,
     readCold: async (table, where) =>
       (await storage.select(table, where)).flatMap((row) => recordFrom(table, row) ?? []),
     warmUp: writer,
     unreadable: () => MIRRORED_TABLES.reduce((sum, table) => sum + mirror[table].unreadable, 0),
+    repair: async () => new (await import('./repair')).Repair(data, storage, writer, load),
     followLead: storage.followLead,
     close: () => storage.close(),
   };
+  return data;
 }

@@ -34,7 +34,22 @@ class CarefulAdapter extends SQLiteAdapter {
   }
 }
 
-export const openStorage: OpenStorage = async (dbName) => {
+/** Empties whatever is there. iOS deletes the file, and so does Android as soon as it meets damage. */
+class Eraser extends SQLiteAdapter {
+  override _init(callback: ResultCallback<void>): void {
+    super._init((result) => ('error' in result ? this._setUpWithSchema(callback) : this.unsafeResetDatabase(callback)));
+  }
+}
+
+/** Once Android has found a file corrupt, it deletes the file and closes the connection. */
+export const isDamage = (error: unknown): boolean =>
+  /malformed|corrupt|not a database|no such table|already-closed/i.test(String(error));
+
+/** For a damaged database, so errors are to be expected. The next opening shows whether it worked. */
+export const eraseStorage = (dbName: string): Promise<void> =>
+  new Eraser({ dbName, schema: schemaAt(SCHEMA_VERSION), jsi: false }).initializingPromise.catch(() => {});
+
+async function connect(dbName: string): Promise<SQLiteAdapter> {
   const adapter = new CarefulAdapter({
     dbName,
     schema: schemaAt(SCHEMA_VERSION),
@@ -42,14 +57,39 @@ export const openStorage: OpenStorage = async (dbName) => {
     jsi: false,
   });
   await adapter.initializingPromise;
+  return adapter;
+}
 
-  const select = (table: TableName, where?: Where): Promise<unknown[]> =>
+export const openStorage: OpenStorage = async (dbName) => {
+  const adapter = await connect(dbName);
+
+  const query = (table: TableName, clauses: Q.Clause[]): Promise<object[]> =>
     new Promise((resolve, reject) => {
-      const description = Q.buildQueryDescription(where ? [Q.where(where.column, Q.oneOf([...where.oneOf]))] : []);
+      const description = Q.buildQueryDescription(clauses);
       adapter.unsafeQueryRaw({ table, description, associations: [] }, (result) =>
         'error' in result ? reject(result.error) : resolve(result.value),
       );
     });
+  const select = (table: TableName, where?: Where): Promise<unknown[]> =>
+    query(table, where ? [Q.where(where.column, Q.oneOf([...where.oneOf]))] : []);
+
+  /** On iOS a query that meets a damaged page just ends early, so only SQLite's own check can tell. */
+  async function isSound(): Promise<boolean> {
+    try {
+      const [report = {}] = await query('settings', [Q.unsafeSqlQuery('pragma quick_check(1)')]);
+      // Pages that nothing uses are reported last, and do no harm.
+      return /^ok$|never used/.test(String(Object.values(report)[0]));
+    } catch (error) {
+      if (isDamage(error)) return false;
+      throw error;
+    }
+  }
+
+  async function replace(): Promise<void> {
+    await eraseStorage(dbName);
+    // The writer keeps its adapter, and with it the order of the writes that are waiting.
+    adapter._dispatcher = (await connect(dbName))._dispatcher;
+  }
 
   return {
     read: (tables) => Promise.all(tables.map((table) => select(table))),
@@ -61,6 +101,7 @@ export const openStorage: OpenStorage = async (dbName) => {
       listener(true);
       return () => {};
     },
+    file: { isSound, replace },
     close: () => {},
   };
 };

@@ -20,6 +20,12 @@ export interface Storage {
   onOutsideChange(listener: () => void): void;
   /** Reports whether this is the one board, of those on this database, that makes sounds. Returns its stop. */
   followLead(listener: (leads: boolean) => void): () => void;
+  /** Absent in a browser, which checks its own files and deletes a damaged one. */
+  readonly file?: {
+    isSound(): Promise<boolean>;
+    /** Erases the database and goes on with an empty one. */
+    replace(): Promise<void>;
+  };
   close(): void;
 }
 

@@ -1,4 +1,4 @@
-import { openDB, type IDBPDatabase } from 'idb';
+import { deleteDB, openDB, type IDBPDatabase } from 'idb';
 import { SCHEMA_VERSION, TABLE_NAMES, type TableName } from '../domain/records/tables';
 import type { Row } from '../domain/records/rows';
 import { followLead } from './lead.web';
@@ -31,6 +31,12 @@ function connect(name: string, onLost: () => void): Promise<IDBPDatabase> {
     throw error.name === 'VersionError' ? new NewerDataError() : error;
   });
 }
+
+/** Not every `UnknownError`: Safari throws one for a connection that it has merely dropped. */
+export const isDamage = (error: unknown): boolean =>
+  /NotReadableError|NotFoundError|corrupt|malformed|backing store/i.test(String(error));
+
+export const eraseStorage = (name: string): Promise<void> => deleteDB(name).catch(() => {});
 
 export const openStorage: OpenStorage = async (name) => {
   // Browsers drop connections (Safari does so routinely), so each use reopens a lost one.

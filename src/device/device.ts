@@ -16,5 +16,6 @@ export const device: Device = {
   photos: () => loaded('photos', import('./photos/photos')),
   screen: () => loaded('screen', import('./screen/screen')),
   share: () => loaded('share', import('./share/share')),
+  snapshots: () => loaded('snapshots', import('./snapshots/snapshots')),
   sound: () => loaded('sound', import('./sound/sound')),
 };

@@ -4,6 +4,7 @@ import type { Notifications } from './notifications/types';
 import type { Photos } from './photos/types';
 import type { Screen } from './screen/types';
 import type { Share } from './share/types';
+import type { Snapshots } from './snapshots/types';
 import type { Sound } from './sound/types';
 import type { System } from './system/types';
 
@@ -14,6 +15,7 @@ export interface Capabilities {
   photos: Photos;
   screen: Screen;
   share: Share;
+  snapshots: Snapshots;
   sound: Sound;
 }
 

@@ -1,7 +1,6 @@
 import { action, makeObservable, observableRef } from 'mobx';
 import type { PickedFile } from '../../device/files/types';
 import type { Photo } from '../../domain/records/photos';
-import { FAMILY_TABLES, type AnyRecord, type TableName } from '../../domain/records/tables';
 import { wallClockAt } from '../../domain/zones';
 import { BackupError, type BackupFault, type BoardRecords, type Step } from '../../formats/backup/format';
 import { openBackup, type OpenBackup } from '../../formats/backup/read';
@@ -10,7 +9,7 @@ import { backupWords as say } from '../../i18n/en/backup';
 import type { Board } from '../board';
 import { Bin } from './bin';
 import { Lock } from './lock';
-import { recordsOf } from './reading';
+import { countsOf, familyRecords, type Counts } from './reading';
 import { PhotoCopies, replaceRecords } from './restore';
 import { upkeepOf } from './seenTime';
 
@@ -18,7 +17,7 @@ export type Work = 'saving' | 'checking' | 'restoring';
 
 export interface Preview {
   readonly createdAt: number;
-  readonly counts: readonly { table: TableName; backup: number; board: number }[];
+  readonly counts: Counts;
   readonly missingPhotos: number;
 }
 
@@ -28,8 +27,6 @@ export type BackupState =
   | { step: 'failed'; work: Work; fault: BackupFault | 'device' };
 
 class Cancelled extends Error {}
-
-const countOf = (records: BoardRecords, table: TableName): number => records.get(table)?.length ?? 0;
 
 function missingPhotos(records: BoardRecords, files: readonly string[]): number {
   const held = new Set(files);
@@ -55,7 +52,7 @@ export class Backup {
     return this.run('saving', async (step) => {
       await step(0);
       const createdAt = board.clock.now();
-      const records = await this.familyRecords();
+      const records = await familyRecords(board);
       const readPhoto = async (name: string): Promise<Uint8Array | null> =>
         (await board.capability('photos')).read(name);
       let missing = 0;
@@ -81,7 +78,7 @@ export class Backup {
       try {
         await step(0);
         const backup = await openBackup(file, step);
-        const preview = await this.previewOf(backup);
+        const preview = this.previewOf(backup);
         await step(1);
         this.chosen = { file, backup };
         return { step: 'preview', preview };
@@ -156,26 +153,8 @@ export class Backup {
     }
   }
 
-  /** Read inside the writer, so that no change lands between two tables. */
-  private async familyRecords(): Promise<BoardRecords> {
-    const records = new Map<TableName, readonly AnyRecord[]>();
-    await this.board.data.commit(async () => {
-      for (const table of FAMILY_TABLES) records.set(table, await recordsOf(this.board, table));
-    });
-    return records;
-  }
-
-  private async previewOf({ createdAt, records, photoFiles }: OpenBackup): Promise<Preview> {
-    const current = await this.familyRecords();
-    return {
-      createdAt,
-      counts: FAMILY_TABLES.map((table) => ({
-        table,
-        backup: countOf(records, table),
-        board: countOf(current, table),
-      })),
-      missingPhotos: missingPhotos(records, photoFiles),
-    };
+  private previewOf({ createdAt, records, photoFiles }: OpenBackup): Preview {
+    return { createdAt, counts: countsOf(this.board, records), missingPhotos: missingPhotos(records, photoFiles) };
   }
 
   private release(): void {

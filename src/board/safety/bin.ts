@@ -18,6 +18,8 @@ export interface Deed {
 export class Bin {
   /** A restore stores photo files before their records. Meanwhile nothing may be swept away as unused. */
   restoring = false;
+  /** The database may have lost records that the snapshot still has, and their photo files must stay. */
+  inDoubt = false;
 
   constructor(private readonly board: Board) {}
 
@@ -39,6 +41,7 @@ export class Bin {
     const wasRestoring = this.restoring;
     const records = await (await this.list()).kept(table);
     if (wasRestoring || this.restoring) throw new Error('A restore is under way');
+    if (this.inDoubt) throw new Error('The snapshot may still be restored');
     return records;
   }
 

@@ -6,6 +6,7 @@ import type { Board } from '../board';
 import { Lock } from './lock';
 import { RecentlyDeleted } from './recentlyDeleted';
 import { SeenTime } from './seenTime';
+import { Snapshot } from './snapshot';
 
 const AGEING_MS = 60 * MINUTE_MS;
 
@@ -44,4 +45,5 @@ export function startSafetyEffects(board: Board): void {
     busy = false;
   }
   board.onClose(reaction(() => board.clock.minute, tick));
+  board.get(Snapshot).start();
 }

@@ -96,7 +96,7 @@ test('"Forgot PIN" opens the lock after 24 hours that really passed, and erases 
   await context.pin.forgot();
   await pass(context.board, 12 * 60 - 2);
   expect(context.lock.record).toBeDefined();
-  await pass(context.board, 3);
+  for (let minute = 0; minute < 4; minute++) await pass(context.board, 1);
   expect(context.lock.record).toBeUndefined();
   expect(context.board.records.notes.all).toHaveLength(1);
 });

@@ -1,9 +1,30 @@
-import { TABLES, type AnyRecord, type Change, type MirroredTable, type TableName } from '../../domain/records/tables';
+import { FAMILY_TABLES, MIRRORED_TABLES, TABLES } from '../../domain/records/tables';
+import type { AnyRecord, Change, MirroredTable, TableName } from '../../domain/records/tables';
+import type { BoardRecords } from '../../formats/backup/format';
 import type { Board } from '../board';
 
 /** Every record of a table, mirrored or cold. */
 export const recordsOf = async (board: Board, table: TableName): Promise<readonly AnyRecord[]> =>
   TABLES[table].cold ? board.data.readCold(table) : board.records[table as MirroredTable].all;
+
+/** Read inside the writer, so that no change lands between two tables. */
+export async function familyRecords(board: Board): Promise<BoardRecords> {
+  const records = new Map<TableName, readonly AnyRecord[]>();
+  await board.data.commit(async () => {
+    for (const table of FAMILY_TABLES) records.set(table, await recordsOf(board, table));
+  });
+  return records;
+}
+
+export type Counts = readonly { table: TableName; backup: number; board: number }[];
+
+/** How many records each table has in a backup, and on the board. */
+export const countsOf = (board: Board, backup: BoardRecords): Counts =>
+  MIRRORED_TABLES.map((table) => ({
+    table,
+    backup: backup.get(table)?.length ?? 0,
+    board: board.records[table].all.length,
+  }));
 
 export function byTable(changes: readonly Change[]): Map<TableName, Change[]> {
   const tables = new Map<TableName, Change[]>();

@@ -100,7 +100,8 @@ export class RecentlyDeleted {
       .filter(({ table, before, after }) => (before && after ? !sameRecord(table, before, after) : before !== after));
   }
 
-  private async addEntry(deed: Deed, changes: readonly Change[], writes: Writes): Promise<BinEntry> {
+  /** Part of a plan: lists some changes, so that they can be taken back. */
+  async addEntry(deed: Deed, changes: readonly Change[], writes: Writes): Promise<BinEntry> {
     const others = await this.entries();
     const text = textOf(changes);
     const entry: BinEntry = {

@@ -4,45 +4,18 @@ import { useStore } from '../../board/context';
 import { Backup, type Preview } from '../../board/safety/backup';
 import { backupWords as say } from '../../i18n/en/backup';
 import { words } from '../../i18n/en/common';
-import { Column, Row } from '../../ui/Box';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { Progress } from '../../ui/Progress';
 import { Problem, Text } from '../../ui/Text';
-import { themedStyles } from '../../ui/theme';
+import { Comparison } from './Comparison';
 
 function Contents({ preview }: { preview: Preview }): ReactNode {
-  const styles = useStyles();
   const { date, time } = useStore(Backup).words(preview.createdAt);
-  const rows = Object.entries(say.things).flatMap(([table, name]) => {
-    const counts = preview.counts.find((entry) => entry.table === table);
-    return counts && (counts.backup + counts.board > 0 || table === 'events') ? [{ ...counts, name }] : [];
-  });
   return (
     <>
       <Text size="label">{say.made(date, time)}</Text>
-      <Column gap="half" style={styles.table}>
-        <Row gap="half" aria-hidden style={styles.heads}>
-          {[say.onBoard, say.inBackup].map((head) => (
-            <Text key={head} size="caption" tone="muted" weight="medium" style={styles.number}>
-              {head}
-            </Text>
-          ))}
-        </Row>
-        {rows.map(({ name, backup, board }) => (
-          <Row key={name} gap="half" accessible role="group" aria-label={say.comparison(name, backup, board)}>
-            <Text size="label" grow>
-              {name}
-            </Text>
-            <Text size="label" tone="muted" style={styles.number}>
-              {board}
-            </Text>
-            <Text size="label" weight="bold" style={styles.number}>
-              {backup}
-            </Text>
-          </Row>
-        ))}
-      </Column>
+      <Comparison counts={preview.counts} other={say.inBackup} spoken={say.comparison} />
       <Problem>{preview.missingPhotos > 0 ? say.unavailable(preview.missingPhotos) : null}</Problem>
       <Text size="caption" tone="muted">
         {say.previewDetail}
@@ -89,9 +62,3 @@ export const BackupDialog = observer(function BackupDialog(): ReactNode {
     </Dialog>
   );
 });
-
-const useStyles = themedStyles(({ colors, dp, fonts, gap }) => ({
-  table: { padding: gap, borderRadius: dp(18), backgroundColor: colors.background },
-  heads: { justifyContent: 'flex-end' },
-  number: { minWidth: fonts.label.fontSize * 3.6, textAlign: 'right' },
-}));

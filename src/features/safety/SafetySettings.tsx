@@ -17,6 +17,7 @@ import { lockWords } from '../../i18n/en/lock';
 import { useGo } from '../../ui/navigation';
 import { LinkRow, Section } from '../../ui/rows';
 import { BackupDialog } from './BackupDialog';
+import { SnapshotRows } from './SnapshotRows';
 
 export const SafetySettings = observer(function SafetySettings(): ReactNode {
   const board = useBoard();
@@ -61,6 +62,7 @@ export const SafetySettings = observer(function SafetySettings(): ReactNode {
         detail={lockWords.wipeDetail(WIPE_SECONDS)}
         onPress={() => board.get(Wipe).start()}
       />
+      <SnapshotRows />
       <BackupDialog />
     </Section>
   );

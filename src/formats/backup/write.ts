@@ -17,6 +17,12 @@ export interface BackupJob {
 /** A zip cannot hold a date outside these years, and a tablet's clock can. */
 const zipTime = (time: number): number => Math.min(Math.max(time, Date.UTC(1980, 0, 3)), Date.UTC(2098, 0, 1));
 
+export function joined(chunks: readonly Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
+  chunks.reduce((at, chunk) => (bytes.set(chunk, at), at + chunk.length), 0);
+  return bytes;
+}
+
 /** Writes a backup, holding one photo at a time. Answers the manifest. */
 export async function writeBackup({ records, createdAt, readPhoto, write, step }: BackupJob): Promise<Manifest> {
   const ready: Uint8Array[] = [];
@@ -27,12 +33,10 @@ export async function writeBackup({ records, createdAt, readPhoto, write, step }
   });
 
   async function flush(): Promise<void> {
-    const chunks = ready.splice(0);
-    const joined = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
-    chunks.reduce((at, chunk) => (joined.set(chunk, at), at + chunk.length), 0);
-    size += joined.length;
+    const bytes = joined(ready.splice(0));
+    size += bytes.length;
     if (size > LIMITS.file) throw new BackupError('tooLarge');
-    await write(joined);
+    await write(bytes);
   }
 
   function add(entry: ZipDeflate | ZipPassThrough, bytes: Uint8Array): Promise<void> {

@@ -43,6 +43,7 @@ export const words = {
     photos: 'Photos could not be opened or stored. Check that this device has free space.',
     screen: 'The screen could not be kept awake. Turn off auto-lock in this device’s settings.',
     share: 'Sharing is not working on this device.',
+    snapshots: 'The board’s daily copy could not be read or stored.',
     sound: 'Sound is not working, so timers and reminders show without ringing.',
   },
   colors: {

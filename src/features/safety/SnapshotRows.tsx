@@ -1,0 +1,38 @@
+import Wrench from 'lucide-react-native/icons/wrench';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useStore } from '../../board/context';
+import { Backup } from '../../board/safety/backup';
+import { Snapshot } from '../../board/safety/snapshot';
+import { snapshotWords as say } from '../../i18n/en/snapshot';
+import { LinkRow } from '../../ui/rows';
+import { Text } from '../../ui/Text';
+
+/** What needs repair, if anything, and the date of the daily snapshot. */
+export const SnapshotRows = observer(function SnapshotRows(): ReactNode {
+  const snapshot = useStore(Snapshot);
+  const backup = useStore(Backup);
+  const { offer, unreadable } = snapshot;
+  const takenAt = snapshot.mark?.lastBackupAt ?? null;
+  if (offer) {
+    const detail = offer.damaged ? say.damagedTitle : say.emptyTitle;
+    return <LinkRow icon={Wrench} label={say.pending} detail={detail} onPress={() => snapshot.ask(true)} />;
+  }
+  return (
+    <>
+      {unreadable > 0 && (
+        <LinkRow
+          icon={Wrench}
+          label={say.pending}
+          detail={say.unreadable(unreadable)}
+          onPress={async () => (await snapshot.rescue()).mend()}
+        />
+      )}
+      {takenAt !== null && (
+        <Text size="caption" tone="muted">
+          {say.kept(backup.words(takenAt).date)}
+        </Text>
+      )}
+    </>
+  );
+});
