@@ -52,7 +52,7 @@ const namesDiffer = (records) =>
   new Set(records.map(({ id, name, label }) => matchKey(name ?? label ?? id))).size === records.length;
 
 /** Records for every family table, as `seed` takes them. */
-export const anyBoard = () =>
+export const anyBoard = ({ minLength = 0 } = {}) =>
   fc.record(
     Object.fromEntries(
       FAMILY_TABLES.map((table) => [
@@ -60,7 +60,7 @@ export const anyBoard = () =>
         fc
           .uniqueArray(anyRecord(table).filter(isWorthKeeping(table)), {
             selector: (record) => record.id,
-            ...(table === 'settings' ? { minLength: 1, maxLength: 1 } : { maxLength: 3 }),
+            ...(table === 'settings' ? { minLength: 1, maxLength: 1 } : { minLength, maxLength: 3 }),
           })
           .filter(namesDiffer),
       ]),
@@ -68,8 +68,8 @@ export const anyBoard = () =>
   );
 
 /** What the database itself holds for the family, in a form to compare. */
-export async function storedBoard(board) {
+export async function storedBoard(board, names = FAMILY_TABLES) {
   const byId = (a, b) => (a.id < b.id ? -1 : 1);
-  const tables = FAMILY_TABLES.map(async (table) => [table, (await board.data.readCold(table)).sort(byId)]);
+  const tables = names.map(async (table) => [table, (await board.data.readCold(table)).sort(byId)]);
   return Object.fromEntries(await Promise.all(tables));
 }

@@ -1,22 +1,20 @@
-import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
 import Sqlite from 'better-sqlite3';
 import 'fake-indexeddb/auto';
 import { openDB } from 'idb';
-import { scratchDatabase } from '../../test/board';
-import { anItem } from '../../test/records';
-import { rowFrom } from '../domain/records/rows';
-import { SCHEMA_VERSION } from '../domain/records/tables';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { gunzipSync } from 'node:zlib';
+import { storedBoard } from '../../test/arbitraries';
+import { scratchDatabase, seed } from '../../test/board';
+import { SCHEMA_VERSIONS, released, releasedBoard } from '../../test/released';
+import { SCHEMA_VERSION, TABLES, TABLE_NAMES } from '../domain/records/tables';
 import { openData } from './data';
 import { schemaAt } from './schema';
 import * as sqlite from './storage';
 import { NewerDataError } from './storage.types';
 import * as indexedDb from './storage.web';
 
-const VERSIONS = Array.from({ length: SCHEMA_VERSION }, (_, index) => index + 1);
-const milk = anItem('Milk', { id: 'milk', quantity: 2 });
-
 // A released version's snapshot must never be rewritten. Raise SCHEMA_VERSION, and mark what is new with `since`.
-test.each(VERSIONS)('schema version %i is as it was released', (version) => {
+test.each(SCHEMA_VERSIONS)('schema version %i is as it was released', (version) => {
   const tables = Object.values(schemaAt(version).tables).map(({ name, columnArray }) => [
     name,
     columnArray
@@ -27,43 +25,51 @@ test.each(VERSIONS)('schema version %i is as it was released', (version) => {
   expect(Object.fromEntries(tables)).toMatchSnapshot();
 });
 
-async function storedAt(version) {
+function sqliteAt(version) {
   const file = scratchDatabase();
-  await new SQLiteAdapter({ dbName: file, schema: schemaAt(version) }).initializingPromise;
-  const cells = { ...rowFrom('listItems', milk), _status: 'created', _changed: '' };
-  const names = Object.keys(cells);
-  new Sqlite(file).prepare(`insert into listItems (${names}) values (${names.map((name) => `@${name}`)})`).run(cells);
+  writeFileSync(file, gunzipSync(released(version, 'sqlite.db.gz')));
+  expect(new Sqlite(file).pragma('user_version', { simple: true })).toBe(version);
   return file;
 }
 
-async function expectWhole(data) {
-  expect(data.records.listItems.all).toEqual([milk]);
-  await data.commit((writes) => writes.put('listItems', { ...milk, dueDate: '2027-03-10' }));
-  expect(await data.readCold('listItems')).toEqual([{ ...milk, dueDate: '2027-03-10' }]);
+async function indexedDbAt(version) {
+  const name = scratchDatabase();
+  const stored = JSON.parse(released(version, 'indexeddb.json'));
+  expect(stored.version).toBe(version);
+  const upgrade = (db) =>
+    stored.stores.forEach(({ name, keyPath, keys, values }) => {
+      const store = db.createObjectStore(name, { keyPath });
+      values.forEach((value, index) => store.put(value, keyPath ? undefined : keys[index]));
+    });
+  (await openDB(name, version, { upgrade })).close();
+  return name;
 }
 
-test.each(VERSIONS)('a SQLite database of version %i opens whole, and takes the latest fields', async (version) => {
-  await expectWhole(await openData(await sqlite.openStorage(await storedAt(version))));
+test('the current version’s fixture has every table and field', () => {
+  const records = JSON.parse(released(SCHEMA_VERSION, 'records.json'));
+  for (const table of TABLE_NAMES)
+    expect(Object.keys(records[table][0]).sort()).toEqual(['id', ...Object.keys(TABLES[table].fields)].sort());
 });
 
-test.each(VERSIONS)('an IndexedDB database of version %i opens whole, and takes the latest fields', async (version) => {
-  const name = scratchDatabase();
-  const old = await openDB(name, version, {
-    upgrade(db) {
-      db.createObjectStore('_meta');
-      for (const table of Object.keys(schemaAt(version).tables)) db.createObjectStore(table, { keyPath: 'id' });
-    },
+describe.each([
+  ['SQLite', sqlite, sqliteAt],
+  ['IndexedDB', indexedDb, indexedDbAt],
+])('the stored %s database', (_name, { openStorage }, storedAt) => {
+  test.each(SCHEMA_VERSIONS)('of version %i opens whole, and takes every later table and field', async (version) => {
+    const name = await storedAt(version);
+    const board = { data: await openData(await openStorage(name)) };
+    expect(await storedBoard(board, TABLE_NAMES)).toEqual(releasedBoard(version));
+    const latest = releasedBoard(SCHEMA_VERSION);
+    await seed(board, latest);
+    const stored = await storedBoard({ data: await openData(await openStorage(name)) }, TABLE_NAMES);
+    for (const table of TABLE_NAMES) expect(stored[table]).toEqual(expect.arrayContaining(latest[table]));
   });
-  await old.put('listItems', rowFrom('listItems', milk));
-  old.close();
-  await expectWhole(await openData(await indexedDb.openStorage(name)));
 });
 
-test('a SQLite database from a later release is refused and left as it is', async () => {
-  const file = await storedAt(SCHEMA_VERSION);
-  const outside = new Sqlite(file);
-  outside.pragma('user_version = 99');
+test('a SQLite database from a later release is refused, and not a byte of it changes', async () => {
+  const file = sqliteAt(SCHEMA_VERSION);
+  new Sqlite(file).pragma('user_version = 99');
+  const bytes = readFileSync(file);
   await expect(sqlite.openStorage(file)).rejects.toBeInstanceOf(NewerDataError);
-  expect(outside.pragma('user_version', { simple: true })).toBe(99);
-  expect(outside.prepare('select text from listItems').all()).toEqual([{ text: 'Milk' }]);
+  expect(readFileSync(file).equals(bytes)).toBe(true);
 });
