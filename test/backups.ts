@@ -19,6 +19,11 @@ export async function boardOf(records, { mark = 'ours', ...options } = {}) {
   return { ...context, disk, backup: context.board.get(Backup) };
 }
 
+export async function reopened(context) {
+  const { board } = await context.restart();
+  return { ...context, board, backup: board.get(Backup) };
+}
+
 export async function backUp({ backup, fakes }) {
   await backup.backUp();
   return fakes.files.state.saved.at(-1).bytes;

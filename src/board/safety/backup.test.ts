@@ -1,20 +1,25 @@
 import 'fake-indexeddb/auto';
 import fc from 'fast-check';
-import { readFileSync } from 'node:fs';
+import { readFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { reaction } from 'mobx';
 import { RUNS, anyBoard, storedBoard } from '../../../test/arbitraries';
-import { backUp, boardOf, choose, restore } from '../../../test/backups';
+import { backUp, boardOf, choose, reopened, restore } from '../../../test/backups';
 import { closeBoards, seed } from '../../../test/board';
 import { aNote, aRecord, anEvent } from '../../../test/records';
+import { SCHEMA_VERSIONS, released, releasedBoard } from '../../../test/released';
 import * as sqlite from '../../data/storage';
 import * as indexedDb from '../../data/storage.web';
 import { photoFiles } from '../../domain/records/photos';
+import { FAMILY_TABLES, SCHEMA_VERSION } from '../../domain/records/tables';
+import { isOver } from '../../domain/timers';
+import { FORMAT_VERSION } from '../../formats/backup/format';
 import { Bin } from './bin';
 import { Lock } from './lock';
 import { Pin } from './pin';
 import { RecentlyDeleted } from './recentlyDeleted';
 
+const FIXTURES = join(__dirname, '../../../test/fixtures');
 const aPhoto = (name) => aRecord('photos', { id: name, localUri: `${name}.jpg`, position: 0, addedAt: 0 });
 const family = () => ({ events: [anEvent({})], notes: [aNote('Plumber')], photos: [aPhoto('a'), aPhoto('b')] });
 
@@ -28,16 +33,21 @@ async function contents({ board, disk }) {
 test.each([
   ['SQLite to IndexedDB', sqlite, indexedDb],
   ['IndexedDB to SQLite', indexedDb, sqlite],
-])('from %s, a restore gives an equal board, and Undo the one before', (_name, from, to) =>
+])('from %s and back, a restore gives an equal board, and Undo the one before', (_name, from, to) =>
   fc.assert(
     fc.asyncProperty(anyBoard(), anyBoard(), async (first, second) => {
       closeBoards();
-      const source = await boardOf(first, { open: from.openStorage, mark: 'theirs' });
+      // After a restart, the records come from the database and not from what was written to it.
+      const source = await reopened(await boardOf(first, { open: from.openStorage, mark: 'theirs' }));
       const target = await boardOf(second, { open: to.openStorage });
       const before = await contents(target);
       await restore(target, await backUp(source));
+      const undo = target.board.notices.notice.action;
       expect(await contents(target)).toEqual(await contents(source));
-      await target.board.notices.notice.action.run();
+      const third = await boardOf({}, { open: from.openStorage });
+      await restore(third, await backUp(target));
+      expect(await contents(await reopened(third))).toEqual(await contents(source));
+      await undo.run();
       expect(await contents(target)).toEqual(before);
       expect(target.fakes.files.state.unreleased).toBe(0);
     }),
@@ -45,9 +55,23 @@ test.each([
   ),
 );
 
-test('the stored backup of format version 1 still restores', async () => {
+test.each(SCHEMA_VERSIONS)('each stored backup made by schema version %i restores whole', async (version) => {
+  const names = readdirSync(join(FIXTURES, `schema-${version}`)).filter((name) => name.endsWith('.zip'));
+  expect(names).toContain(version === SCHEMA_VERSION ? `backup-v${FORMAT_VERSION}.zip` : names[0]);
+  const records = releasedBoard(version, FAMILY_TABLES);
+  for (const name of names) {
+    const target = await boardOf({});
+    await restore(target, released(version, name));
+    const timers = records.timers.filter((timer) => !isOver(timer, Date.now()));
+    expect(await storedBoard(target.board)).toEqual({ ...records, timers });
+    for (const file of records.photos.flatMap(photoFiles))
+      expect(String(Buffer.from(target.disk.get(file)))).toBe(file);
+  }
+});
+
+test('the documented example of a backup still restores', async () => {
   const target = await boardOf({});
-  await restore(target, readFileSync(join(__dirname, '../../../test/fixtures/backup-v1.zip')));
+  await restore(target, readFileSync(join(FIXTURES, 'backup-v1.zip')));
   const { events, listItems, photos, notes } = target.board.records;
   expect(events.all.map(({ title }) => title).sort()).toEqual(['Dentist', 'Maya 👩‍👧']);
   expect(listItems.all).toMatchObject([{ text: 'Milk', quantity: 2 }]);
