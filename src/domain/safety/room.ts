@@ -2,6 +2,7 @@ import { CHORE_LIMITS } from '../chores/drafts';
 import { DISH_LIMITS } from '../dinners/dishes';
 import { PEOPLE_LIMITS } from '../events/people';
 import { IMPORT_LIMITS } from '../exchange/incoming';
+import { BUILT_IN_AISLES } from '../lists/groceries';
 import { LIST_LIMITS } from '../lists/items';
 import { MOST_NOTES } from '../notes';
 import { MOST_PHOTOS } from '../records/photos';
@@ -13,6 +14,7 @@ export type Crowd =
   | 'shopping'
   | 'todo'
   | 'keys'
+  | 'aisles'
   | 'photos'
   | 'events'
   | 'calendars'
@@ -28,8 +30,8 @@ export interface Full {
 }
 
 interface Rule<R> {
-  /** The limit that a record counts towards. */
-  crowd(record: R): readonly [Crowd, number];
+  /** The limit that a record counts towards, if any. */
+  crowd(record: R): readonly [Crowd, number] | null;
   /** What no two records may share. */
   name?(record: R): string;
 }
@@ -38,6 +40,14 @@ interface Rule<R> {
 const RULES: { readonly [T in TableName]?: Rule<Records[T]> } = {
   listItems: { crowd: (item) => [item.list, LIST_LIMITS.items] },
   shortcutKeys: { crowd: () => ['keys', LIST_LIMITS.keys], name: (key) => matchKey(key.label) },
+  aisles: {
+    // A built-in aisle is stored only once it has been edited, but always takes its place.
+    crowd: ({ id }) =>
+      (BUILT_IN_AISLES as readonly string[]).includes(id)
+        ? null
+        : ['aisles', LIST_LIMITS.aisles - BUILT_IN_AISLES.length],
+    name: (aisle) => matchKey(aisle.name),
+  },
   photos: { crowd: () => ['photos', MOST_PHOTOS] },
   events: { crowd: () => ['events', IMPORT_LIMITS.events] },
   calendars: { crowd: () => ['calendars', IMPORT_LIMITS.calendars] },
@@ -60,8 +70,9 @@ export function fitting(table: TableName, current: readonly AnyRecord[], changes
 
   const growth = new Map<Crowd, { limit: number; by: number }>();
   const add = (record: AnyRecord | null, step: number): void => {
-    if (!record) return;
-    const [crowd, limit] = rule.crowd(record);
+    const counted = record && rule.crowd(record);
+    if (!counted) return;
+    const [crowd, limit] = counted;
     growth.set(crowd, { limit, by: (growth.get(crowd)?.by ?? 0) + step });
   };
   for (const { before, after } of allowed) {
@@ -69,7 +80,7 @@ export function fitting(table: TableName, current: readonly AnyRecord[], changes
     add(after, 1);
   }
   for (const [crowd, { limit, by }] of growth) {
-    const present = current.filter((record) => rule.crowd(record)[0] === crowd).length;
+    const present = current.filter((record) => rule.crowd(record)?.[0] === crowd).length;
     if (by > 0 && present + by > limit) return { code: 'full', crowd, limit };
   }
   return allowed;

@@ -5,6 +5,8 @@ import Image from 'lucide-react-native/icons/image';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Package from 'lucide-react-native/icons/package';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import Signpost from 'lucide-react-native/icons/signpost';
 import Star from 'lucide-react-native/icons/star';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Timer from 'lucide-react-native/icons/timer';
@@ -29,6 +31,8 @@ const MARKS: Readonly<Record<string, readonly [LucideIcon, ColorKey]>> = {
   people: [User, 'pink'],
   listItems: [ListChecks, 'green'],
   shortcutKeys: [Keyboard, 'green'],
+  aisles: [Signpost, 'green'],
+  purchases: [ShoppingBasket, 'green'],
   notes: [StickyNote, 'gold'],
   photos: [Image, 'purple'],
   timers: [Timer, 'orange'],

@@ -6,6 +6,7 @@ const CROWDS: Record<Crowd, readonly [place: string, things: string]> = {
   shopping: ['Shopping', 'items'],
   todo: ['To-Do', 'items'],
   keys: ['the keyboard', 'keys'],
+  aisles: ['the board', 'aisles of your own'],
   photos: ['the board', 'photos'],
   events: ['the calendar', 'events'],
   calendars: ['the board', 'imported calendars'],
