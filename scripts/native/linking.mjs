@@ -13,7 +13,7 @@ export const autolink = async () => JSON.parse(await reactNative('config'));
 export function linkingFaults({ project, dependencies }) {
   const hasNativeCode = (name) =>
     ['android', 'ios', 'apple', 'native/android'].some((folder) => existsSync(join('node_modules', name, folder)));
-  const wanted = Object.keys(readJson('package.json').dependencies).filter(hasNativeCode);
+  const wanted = Object.keys(readJson('package.json').devDependencies).filter(hasNativeCode);
   const peers = wanted.flatMap((name) => PEERS[name] ?? []);
   return [
     ...unmet(
