@@ -1,5 +1,6 @@
+import { storePhotos } from './support/photos';
 import { expectTidy } from './support/audit';
-import { button, expect, goHome, homeShows, test } from './support/board';
+import { button, expect, goHome, homeShows, seed, test } from './support/board';
 
 const show = (page) => page.getByLabel('Slide show', { exact: true });
 
@@ -83,4 +84,35 @@ test('check 10: with the camera refused, the toggle stays off and the notice app
   await page.getByRole('switch', { name: 'Door trigger' }).click();
   await expect(page.getByText('Camera access needed for door detection.')).toBeVisible();
   await expect(page.getByRole('switch', { name: 'Door trigger' })).not.toBeChecked();
+});
+
+test('a swipe and the keyboard turn the show, which resumes after a reload and frees what it has shown', async ({
+  page,
+  open,
+}) => {
+  await page.addInitScript(() => {
+    const { createObjectURL, revokeObjectURL } = URL;
+    window.held = new Set();
+    URL.createObjectURL = (blob) => [...window.held.add(createObjectURL(blob))].at(-1);
+    URL.revokeObjectURL = (address) => window.held.delete(address) && revokeObjectURL(address);
+  });
+  // Of these, only the fourth is upright.
+  const upright = () =>
+    page
+      .locator('img')
+      .last()
+      .evaluate((image) => image.naturalHeight > image.naturalWidth);
+  await open();
+  await seed(page, { photos: await storePhotos(page, 5), settings: { slideIntervalSec: 60 } });
+  await button(page, 'Photos').click();
+  await button(page, 'Wake the board').hover({ position: { x: 900, y: 300 } });
+  await page.mouse.down();
+  await page.mouse.move(500, 300, { steps: 4 });
+  await page.mouse.up();
+  for (let slide = 0; slide < 12; slide++) await button(page, 'Next photo').press('Enter');
+  await expect.poll(upright).toBe(true);
+  // Two photos, each with its thumbnail.
+  await expect.poll(() => page.evaluate(() => window.held.size)).toBeLessThanOrEqual(4);
+  await page.reload();
+  await expect.poll(upright).toBe(true);
 });

@@ -21,7 +21,11 @@ const IMPORT = 'Import calendar or contacts';
 /** Every screen, with its dialogs and refusals. `tsc` fails while a route is missing. */
 export const TOUR: Record<RouteName | 'Home' | 'Overlays', Visit> = {
   Home: [[]],
-  Photos: [settings('Photos'), [{ pick: 'photos', with: 'Add photos' }, { waitFor: /^Skipped/ }]],
+  Photos: [
+    settings('Photos'),
+    [{ pick: 'photos', with: 'Add photos' }, { waitFor: /^Skipped/ }],
+    [{ tap: 'checkbox', name: 'Photo 1' }],
+  ],
   Calendar: [[/^Calendar/], [tab('Week')], [/ 10 March 2027/], ['Close', tab('Month')], [/^Delete Great-aunt/]],
   Upcoming: [[/^Upcoming/]],
   EventEditor: [

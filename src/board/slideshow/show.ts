@@ -1,4 +1,5 @@
 import { action, computed, makeObservable, observable, observableRef } from 'mobx';
+import type { Photos } from '../../device/photos/types';
 import { isWithin } from '../../domain/dates';
 import { byPosition } from '../../domain/order';
 import type { Photo } from '../../domain/records/photos';
@@ -19,6 +20,8 @@ export class Show {
   readonly unavailable = observable.set<string>();
   /** The place is a photo and not a number, so that adding and removing others does not move it. */
   private place: Pick<Photo, 'id' | 'position'> | undefined = undefined;
+  /** Kept at hand, since a page that is closing can load nothing. */
+  private storage: Photos | null = null;
   private changedAt = -Infinity;
   private marked: { id?: string; at: number };
 
@@ -83,8 +86,12 @@ export class Show {
 
   async resume(): Promise<void> {
     if (this.resumed) return;
-    const reading = this.board.capability('photos').then((photos) => photos.readBookmark());
-    this.settle(await reading.catch(() => null));
+    try {
+      this.storage = await this.board.capability('photos');
+      this.settle(await this.storage.readBookmark());
+    } catch {
+      this.settle(null);
+    }
   }
 
   /** Notes the place outside the database. If that fails, the next run only starts earlier. */
@@ -92,10 +99,7 @@ export class Show {
     const id = this.place?.id;
     if (!id || id === this.marked.id) return;
     this.marked = { id, at: this.board.system.monotonic() };
-    this.board
-      .capability('photos')
-      .then((photos) => photos.writeBookmark(id))
-      .catch(() => {});
+    this.storage?.writeBookmark(id).catch(() => {});
   }
 
   /** When the photo has gone, the one after it takes its turn. */

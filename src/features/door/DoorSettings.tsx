@@ -1,3 +1,5 @@
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Eye from 'lucide-react-native/icons/eye';
 import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
@@ -15,9 +17,15 @@ export const DoorSettings = observer(function DoorSettings(): ReactNode {
   const go = useGo();
   return (
     <Section title={say.section} icon={Refrigerator}>
-      <Toggle label={say.trigger} detail={say.triggerDetail} value={doorTriggerOn} onChange={(on) => door.turn(on)} />
+      <Toggle
+        icon={DoorOpen}
+        label={say.trigger}
+        detail={say.triggerDetail}
+        value={doorTriggerOn}
+        onChange={(on) => door.turn(on)}
+      />
       {doorTriggerOn ? <Tuning /> : <CameraProblem />}
-      <LinkRow label={say.test} onPress={() => go.to('DoorTest')} />
+      <LinkRow icon={Eye} label={say.test} onPress={() => go.to('DoorTest')} />
     </Section>
   );
 });

@@ -1,3 +1,5 @@
+import Gauge from 'lucide-react-native/icons/gauge';
+import ScanEye from 'lucide-react-native/icons/scan-eye';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
@@ -20,7 +22,14 @@ export const Tuning = observer(function Tuning(): ReactNode {
     choose(Math.ceil((nativeEvent.locationX / width) * STEPS.length));
   return (
     <>
-      <Stepper label={say.sensitivity} min={1} max={STEPS.length} value={doorSensitivity} onChange={choose} />
+      <Stepper
+        icon={Gauge}
+        label={say.sensitivity}
+        min={1}
+        max={STEPS.length}
+        value={doorSensitivity}
+        onChange={choose}
+      />
       <View
         aria-hidden
         style={styles.slider}
@@ -37,6 +46,7 @@ export const Tuning = observer(function Tuning(): ReactNode {
         ))}
       </View>
       <Toggle
+        icon={ScanEye}
         label={say.onChange}
         detail={say.onChangeDetail}
         value={doorWakesOnChange}

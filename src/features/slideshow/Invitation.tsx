@@ -11,15 +11,15 @@ import type { TileSize } from '../../ui/Tile';
 export function Invitation(size: TileSize): ReactNode {
   const { colors, half, dp } = useTheme();
   const go = useGo();
-  const backgroundColor = colors.hues.purple.tint;
+  const backgroundColor = colors.hues.teal.tint;
   return (
     <Press
       label={say.invite}
       onPress={() => go.to('Photos')}
       style={{ ...size, alignItems: 'center', justifyContent: 'center', gap: half, backgroundColor }}
     >
-      <IconDisc solid icon={ImagePlus} color="purple" size={Math.min(dp(80), Math.round(size.height * 0.4))} />
-      <Text size="label" tone="purple" weight="medium" center>
+      <IconDisc solid icon={ImagePlus} color="teal" size={Math.min(dp(80), Math.round(size.height * 0.4))} />
+      <Text size="label" tone="teal" weight="bold" center>
         {say.invite}
       </Text>
     </Press>

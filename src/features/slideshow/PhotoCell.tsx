@@ -20,6 +20,8 @@ interface CellProps {
   onToggle: (id: string) => void;
 }
 
+const SHAPE = 4 / 3;
+
 export const PhotoCell = observer(function PhotoCell({ photo, index, ticked, onToggle }: CellProps): ReactNode {
   const styles = useStyles();
   const unavailable = useStore(Show).unavailable.has(photo.localUri);
@@ -40,7 +42,7 @@ export const PhotoCell = observer(function PhotoCell({ photo, index, ticked, onT
           </Text>
         </>
       ) : (
-        <PhotoView photo={photo} size="small" />
+        <PhotoView photo={photo} size="small" frame={SHAPE} />
       )}
       {ticked && (
         <View style={styles.ring}>
@@ -56,7 +58,7 @@ export const PhotoCell = observer(function PhotoCell({ photo, index, ticked, onT
 const useStyles = themedStyles(({ colors, dp, half }) => ({
   cell: {
     margin: half,
-    aspectRatio: 4 / 3,
+    aspectRatio: SHAPE,
     alignItems: 'center',
     justifyContent: 'center',
     gap: half,

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useReducer, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from '../../board/context';
 import { Addresses } from '../../board/slideshow/addresses';
@@ -17,6 +17,8 @@ export interface PhotoViewProps {
   photo: Photo;
   /** A `small` view shows the thumbnail. A `rough` one is as large as a `full` one, and stands in for it. */
   size: 'small' | 'rough' | 'full';
+  /** The view's width over its height, if it is fixed. A photo of that shape needs no backdrop. */
+  frame?: number;
   /** Where a photo of this shape should lie, from the middle. */
   shift?: (shape: number) => { x: number; y: number };
   onLoad?: () => void;
@@ -26,15 +28,17 @@ export interface PhotoViewProps {
 const shapes = new WeakMap<Photo, number>();
 
 /** The whole photo, with a blurred and darkened copy in the spare space. */
-export function PhotoView({ photo, size, shift, onLoad }: PhotoViewProps): ReactNode {
+export function PhotoView({ photo, size, frame, shift, onLoad }: PhotoViewProps): ReactNode {
   const show = useStore(Show);
   const backdrop = useAddress(photo, true);
   const whole = useAddress(photo, size !== 'full');
-  const [shape, setShape] = useState(shapes.get(photo));
+  const [, redraw] = useReducer((count: number) => count + 1, 0);
+  const shape = shapes.get(photo);
+  const fills = frame !== undefined && Math.abs((shape ?? frame) - frame) < 0.01;
   const at = shift && shape ? shift(shape) : null;
   function loaded(found: number): void {
     shapes.set(photo, found);
-    if (shift) setShape(found);
+    if (found !== shape) redraw();
     onLoad?.();
   }
   const picture = whole && (
@@ -47,7 +51,7 @@ export function PhotoView({ photo, size, shift, onLoad }: PhotoViewProps): React
   );
   return (
     <View style={styles.ground}>
-      {backdrop && <Picture uri={backdrop} fit="backdrop" />}
+      {backdrop && !fills && <Picture uri={backdrop} fit="backdrop" />}
       {shift ? (
         <View style={[styles.fill, at ? { transform: [{ translateX: at.x }, { translateY: at.y }] } : styles.unseen]}>
           {picture}

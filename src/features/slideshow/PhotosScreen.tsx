@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import Images from 'lucide-react-native/icons/images';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
-import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useBoard, useStore } from '../../board/context';
 import { Album } from '../../board/slideshow/album';
@@ -27,6 +27,8 @@ export const PhotosScreen = observer(function PhotosScreen(): ReactNode {
   const { all } = useStore(Show);
   const { width, phone, half, dp } = useTheme();
   const [ticked, setTicked] = useState<readonly string[]>([]);
+  // The screen answers the tap before the grid is measured.
+  const gridDue = useDeferredValue(true, false);
   const add = useOnce(() => album.add());
   // Safari opens a picker only straight after a tap, so the code is loaded beforehand.
   useEffect(() => void board.use('photos', () => {}), [board]);
@@ -57,14 +59,17 @@ export const PhotosScreen = observer(function PhotosScreen(): ReactNode {
         <>
           <PhotoTools ticked={all.filter(({ id }) => ticked.includes(id))} onUntick={() => setTicked([])} />
           <View style={{ flex: 1, margin: -half }}>
-            <FlashList
-              key={columns}
-              numColumns={columns}
-              data={all}
-              keyExtractor={idOf}
-              renderItem={draw}
-              maintainVisibleContentPosition={STAY_PUT}
-            />
+            {gridDue && (
+              <FlashList
+                key={columns}
+                numColumns={columns}
+                drawDistance={dp(100)}
+                data={all}
+                keyExtractor={idOf}
+                renderItem={draw}
+                maintainVisibleContentPosition={STAY_PUT}
+              />
+            )}
           </View>
         </>
       )}

@@ -1,3 +1,7 @@
+import GalleryHorizontal from 'lucide-react-native/icons/gallery-horizontal';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import MoonStar from 'lucide-react-native/icons/moon-star';
 import Images from 'lucide-react-native/icons/images';
 import { observer } from 'mobx-react-lite';
 import { useEffect, type ReactNode } from 'react';
@@ -17,8 +21,14 @@ export const SlideShowSettings = observer(function SlideShowSettings(): ReactNod
   useEffect(() => void screens.Photos.load().catch(() => {}), []);
   return (
     <Section title={say.show} icon={Images}>
-      <LinkRow label={say.title} detail={say.total(records.photos.all.length)} onPress={() => go.to('Photos')} />
+      <LinkRow
+        icon={ImagePlus}
+        label={say.title}
+        detail={say.total(records.photos.all.length)}
+        onPress={() => go.to('Photos')}
+      />
       <Stepper
+        icon={Hourglass}
         label={say.idle}
         min={1}
         max={30}
@@ -27,6 +37,7 @@ export const SlideShowSettings = observer(function SlideShowSettings(): ReactNod
         onChange={(idleMinutes) => preferences.change({ idleMinutes })}
       />
       <Stepper
+        icon={GalleryHorizontal}
         label={say.interval}
         min={5}
         max={60}
@@ -36,6 +47,7 @@ export const SlideShowSettings = observer(function SlideShowSettings(): ReactNod
         onChange={(slideIntervalSec) => preferences.change({ slideIntervalSec })}
       />
       <Toggle
+        icon={MoonStar}
         label={say.sleep}
         detail={say.sleepDetail}
         value={settings.sleepOn}
