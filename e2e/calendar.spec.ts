@@ -24,11 +24,21 @@ async function dragLeft(page, target, distance) {
   await page.mouse.up();
 }
 
-test('check 1: a fresh Home says “No events today”, and invites an import', async ({ page, open }) => {
+test('check 1: a fresh Home says “No events today”, and its invitations lead straight there', async ({
+  page,
+  open,
+}) => {
   await open();
   await expect(page.getByText('No events today')).toBeVisible();
-  await button(page, 'Import a calendar').click();
-  await expect(button(page, 'Choose a file')).toBeVisible();
+  for (const [invitation, there] of [
+    ['Import a calendar', button(page, 'Choose a file')],
+    ['Add a birthday', page.getByRole('radio', { name: 'Birthday', checked: true })],
+    ['Choose family photos', button(page, 'Add photos')],
+  ]) {
+    await button(page, invitation).click();
+    await expect(there).toBeVisible();
+    await goHome(page);
+  }
 });
 
 test('check 2: on 10 March a birthday on 22 March is first in Upcoming, in 12 days', async ({ page, open }) => {

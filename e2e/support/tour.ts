@@ -53,7 +53,11 @@ export const TOUR: Record<RouteName | 'Home' | 'Overlays', Visit> = {
   Dinners: [[/^Dinners/], [/11 Mar: Fish pie/], ['Move']],
   Dishes: [[/^Dinners/, 'Our dishes']],
   DishEditor: [[/^Dinners/, 'Our dishes', /^Edit Fish pie/]],
-  Timer: [[/^Timer/], [/^Cancel Pasta/, 'Custom timer', 'Start'], ['Cancel', '10 min', '1 min', { waitFor: /timers/ }]],
+  Timer: [
+    [/^Timer/],
+    [/^Cancel Pasta/, 'Custom timer', 'Start'],
+    ['Cancel', '15 min', '1 min', { waitFor: /at once/ }],
+  ],
   Notes: [[/^Notes/], [/^Delete Grandma/, { waitFor: 'Undo' }]],
   NoteEditor: [
     [/^Notes/, /^Spare key/],
@@ -76,7 +80,7 @@ export const TOUR: Record<RouteName | 'Home' | 'Overlays', Visit> = {
   Overlays: [
     ['Wipe the screen'],
     [{ minutes: 1 }, 'Photos'],
-    [{ minutes: 12 }, { waitFor: 'Time’s up' }],
+    [{ minutes: 16 }, { waitFor: 'Time’s up' }],
     [{ minutes: 600 }],
   ],
 };

@@ -29,10 +29,11 @@ export async function walk(page, check, tour = TOUR) {
     await page.reload();
     await homeShows(page);
     for (const [index, steps] of visit.entries()) {
-      for (const step of steps) await take(page, step);
-      // Home stays until the screen that was asked for has loaded.
-      if (route !== 'Home' && route !== 'Overlays')
-        await expect(page.getByRole('tablist', { name: 'Screens', includeHidden: true })).toBeAttached();
+      for (const step of steps) {
+        await take(page, step);
+        // Home stays until the screen that was asked for has loaded.
+        if (route !== 'Overlays') await expect(page.locator('[role=tablist]').first()).toBeAttached();
+      }
       await check(`${route} ${index + 1}`);
     }
   }

@@ -23,10 +23,18 @@ interface ChipProps extends Omit<PressProps, 'role'> {
 /** One option that is on or off. Children come before its text. */
 export function Chip({ role, on, label, text = label, icon, style, children, ...rest }: ChipProps): ReactNode {
   const styles = useStyles();
-  const tone = on ? 'onSolid' : 'text';
+  // A tab only switches the view, so it is quieter than a value that is set, or the main button beside it.
+  const quiet = role === 'tab';
+  const tone = !on ? 'text' : quiet ? 'accent' : 'onSolid';
   const state = role === 'tab' ? { 'aria-selected': on } : { 'aria-checked': on };
   return (
-    <Press role={role} label={label} style={[styles.chip, on && styles.on, style]} {...state} {...rest}>
+    <Press
+      role={role}
+      label={label}
+      style={[styles.chip, quiet && styles.tab, on && (quiet ? styles.current : styles.on), style]}
+      {...state}
+      {...rest}
+    >
       {icon && <Icon icon={icon} tone={tone} />}
       {children}
       <Text size="label" weight="medium" tone={tone} center style={styles.text}>
@@ -80,6 +88,8 @@ const useStyles = themedStyles(({ colors, dp, gap, half }) => ({
     backgroundColor: colors.raised,
   },
   segment: { flexGrow: 1, flexShrink: 1 },
+  tab: { borderWidth: 3, borderColor: 'transparent', paddingHorizontal: gap - 3 },
+  current: { borderColor: colors.accent, backgroundColor: colors.surface },
   on: { backgroundColor: colors.accent },
   text: { flexShrink: 1 },
 }));

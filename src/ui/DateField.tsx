@@ -39,7 +39,7 @@ export function DateField({ grow, ...props }: DateFieldProps): ReactNode {
   );
 }
 
-export function DateDialog({
+function DateDialog({
   label,
   value,
   min,

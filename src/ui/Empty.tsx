@@ -1,26 +1,27 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon, type LucideIcon } from './Icon';
+import type { ColorKey } from '../domain/colors';
+import type { LucideIcon } from './Icon';
+import { IconDisc } from './IconDisc';
 import { Text } from './Text';
 import { themedStyles, useTheme } from './theme';
 
 interface EmptyProps {
   icon: LucideIcon;
+  color?: ColorKey;
   title: string;
   /** What to do next. */
   hint?: string;
   children?: ReactNode;
 }
 
-export function Empty({ icon, title, hint, children }: EmptyProps): ReactNode {
+export function Empty({ icon, color = 'blue', title, hint, children }: EmptyProps): ReactNode {
   const { dp } = useTheme();
   const styles = useStyles();
   return (
     <View style={styles.empty}>
-      <View style={styles.disc}>
-        <Icon icon={icon} tone="muted" size={dp(56)} />
-      </View>
-      <Text weight="medium" center>
+      <IconDisc icon={icon} color={color} size={dp(112)} />
+      <Text weight="bold" center style={styles.title}>
         {title}
       </Text>
       {hint ? (
@@ -33,8 +34,8 @@ export function Empty({ icon, title, hint, children }: EmptyProps): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ colors, dp, half, pad }) => ({
+const useStyles = themedStyles(({ dp, half, pad }) => ({
   empty: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: half, padding: pad },
-  disc: { padding: dp(24), marginBottom: half, borderRadius: dp(60), backgroundColor: colors.raised },
+  title: { marginTop: half },
   hint: { maxWidth: dp(560), marginBottom: half },
 }));

@@ -6,8 +6,6 @@ import { Field } from './Field';
 import { Problem } from './Text';
 import { themedStyles, useTheme } from './theme';
 
-export type TextFieldHandle = TextInput;
-
 interface TextFieldProps extends Omit<TextInputProps, 'onChange' | 'onChangeText' | 'maxLength'> {
   label: string;
   /** For a field whose purpose is plain from its place. The label then serves as the placeholder. */

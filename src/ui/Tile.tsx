@@ -1,11 +1,12 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { ColorKey } from '../domain/colors';
 import { words } from '../i18n/en/common';
 import { Icon, type LucideIcon } from './Icon';
+import { IconDisc } from './IconDisc';
 import { namedByContent } from './namedByContent';
 import { Press } from './Press';
-import { Text, type Tone } from './Text';
+import { Text } from './Text';
 import { themedStyles, useTheme, type Theme } from './theme';
 
 /** Home works out every tile's size from the window, so a tile knows what fits without measuring first. */
@@ -13,6 +14,16 @@ export interface TileSize {
   width: number;
   height: number;
 }
+
+const matches = (text: string, letters: RegExp): number => text.match(letters)?.length ?? 0;
+
+/** About how wide a text is in the system font. Guessing lets Home draw once, without measuring. */
+export const widthOf = (text: string, fontSize: number): number =>
+  fontSize *
+  (text.length * 0.57 -
+    matches(text, /[ fijlrt.,:’'-]/g) * 0.26 +
+    matches(text, /[A-Z]/g) * 0.1 +
+    matches(text, /[mwMW]/g) * 0.24);
 
 const headingHeight = ({ fonts, half }: Theme): number => fonts.label.lineHeight + half;
 
@@ -34,12 +45,45 @@ export const More = ({ count }: { count: number }): ReactNode =>
     </Text>
   );
 
+interface TileHintProps {
+  icon: LucideIcon;
+  color: ColorKey;
+  title: string;
+  hint?: string;
+  /** The height that it has. The picture shrinks or goes to leave the words room. */
+  room: number;
+  large?: boolean;
+}
+
+/** What an empty tile shows. */
+export function TileHint({ icon, color, title, hint, room, large }: TileHintProps): ReactNode {
+  const { dp, fonts, gap } = useTheme();
+  const size = large ? 'title' : 'label';
+  const disc = Math.min(
+    dp(large ? 120 : 80),
+    room - fonts[size].lineHeight - (hint ? fonts.caption.lineHeight : 0) - gap * 2,
+  );
+  return (
+    <View style={[useStyles().hint, { height: room }]}>
+      {disc >= dp(48) && <IconDisc icon={icon} color={color} size={disc} />}
+      <Text size={size} weight="medium" center lines={2} style={{ marginTop: disc >= dp(48) ? dp(8) : 0 }}>
+        {title}
+      </Text>
+      {hint !== undefined && (
+        <Text size="caption" tone="muted" center lines={2}>
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 interface TileProps extends TileSize {
   /** Begins with the place that it opens, then says what the tile shows. */
   label: string;
   title: string;
   icon: LucideIcon;
-  tone: Tone;
+  tone: ColorKey;
   /** Shown after the title: a count, say. */
   aside?: string;
   /** For content too rich for `label` to repeat word for word: a browser names the tile by this, then by what it shows. */
@@ -62,9 +106,8 @@ export function Tile({
   style,
   children,
 }: TileProps): ReactNode {
-  const { fonts } = useTheme();
+  const { colors, fonts } = useTheme();
   const styles = useStyles();
-  const picture = <Icon icon={icon} tone={tone} size={fonts.label.fontSize + 2} />;
   return (
     <Press
       label={label}
@@ -73,20 +116,20 @@ export function Tile({
       {...(place === undefined ? null : namedByContent)}
     >
       <View style={styles.heading}>
-        {place && place !== title ? (
-          <View role="img" aria-label={place}>
-            {picture}
-          </View>
-        ) : (
-          picture
-        )}
+        <View
+          style={[styles.chip, { backgroundColor: colors.hues[tone].solid }]}
+          {...(place && place !== title ? { role: 'img', 'aria-label': place } : null)}
+        >
+          <Icon icon={icon} tone="onSolid" size={fonts.label.fontSize} />
+        </View>
         <Text size="label" weight="bold" tone={tone} lines={1} style={styles.title}>
           {title}
         </Text>
-        <Text size="label" tone="muted" lines={1} grow>
-          {aside}
-        </Text>
-        <Icon icon={ChevronRight} tone="muted" size={fonts.label.fontSize} />
+        {aside ? (
+          <Text size="caption" weight="bold" tone="muted">
+            {aside}
+          </Text>
+        ) : null}
       </View>
       {children}
     </Press>
@@ -104,9 +147,17 @@ const useStyles = themedStyles((theme) => ({
   heading: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: theme.half,
+    gap: theme.dp(10),
     marginBottom: theme.half,
     height: theme.fonts.label.lineHeight,
   },
-  title: { flexShrink: 1 },
+  chip: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: theme.fonts.label.lineHeight + theme.dp(6),
+    height: theme.fonts.label.lineHeight + theme.dp(6),
+    borderRadius: theme.dp(11),
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
+  hint: { alignItems: 'center', justifyContent: 'center' },
 }));

@@ -35,7 +35,7 @@ export const DAY: Palette = {
   hues: {
     red: { solid: '#A31D24', tint: '#FAD7D2' },
     orange: { solid: '#A04A00', tint: '#FBE3C9' },
-    gold: { solid: '#6F6200', tint: '#F7F2D1' },
+    gold: { solid: '#6F6200', tint: '#FAEFB8' },
     green: { solid: '#1C5A26', tint: '#D8ECD4' },
     teal: { solid: '#006C75', tint: '#D7F2EE' },
     blue: { solid: '#1D56C2', tint: '#D5E3F8' },

@@ -6,7 +6,7 @@ import { useLocale } from '../../ui/locale';
 import { headingProps } from '../../ui/platformProps';
 import { Text } from '../../ui/Text';
 import { fontOf, themedStyles, useTheme } from '../../ui/theme';
-import type { TileSize } from '../../ui/Tile';
+import { widthOf, type TileSize } from '../../ui/Tile';
 
 const Time = observer(function Time(): ReactNode {
   const styles = useStyles();
@@ -25,14 +25,11 @@ const Time = observer(function Time(): ReactNode {
   );
 });
 
-/** A letter is at most about this share of the font size wide, on average over a date. */
-const LETTER = 0.56;
-
 export function ClockTile({ width, height }: TileSize): ReactNode {
   const { fonts, half } = useTheme();
   const { wording, today } = useLocale();
   const date = wording.date(today, 'long');
-  const font = fontOf(Math.min(fonts.title.fontSize, (width - half * 2) / (date.length * LETTER)));
+  const font = fontOf(Math.min(fonts.title.fontSize, (width - half * 2) / widthOf(date, 1.08)));
   return (
     <View style={{ width, height, justifyContent: 'center', paddingLeft: half, marginTop: -half }}>
       <Time />

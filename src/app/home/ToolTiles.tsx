@@ -3,20 +3,23 @@ import SprayCan from 'lucide-react-native/icons/spray-can';
 import type { ReactNode } from 'react';
 import { useStore } from '../../board/context';
 import { Wipe } from '../../board/safety/wipe';
+import { homeWords } from '../../i18n/en/home';
 import { shellWords as say } from '../../i18n/en/shell';
 import { Icon, type LucideIcon } from '../../ui/Icon';
 import { useGo } from '../../ui/navigation';
 import { Press } from '../../ui/Press';
+import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import type { TileSize } from '../../ui/Tile';
 
 function Tool({
   label,
+  text = label,
   icon,
   onPress,
   ...size
-}: TileSize & { label: string; icon: LucideIcon; onPress: () => void }): ReactNode {
-  const { colors, radius, dp } = useTheme();
+}: TileSize & { label: string; text?: string; icon: LucideIcon; onPress: () => void }): ReactNode {
+  const { colors, radius, dp, phone } = useTheme();
   return (
     <Press
       label={label}
@@ -25,11 +28,17 @@ function Tool({
         ...size,
         alignItems: 'center',
         justifyContent: 'center',
+        gap: dp(4),
         borderRadius: radius,
         backgroundColor: colors.surface,
       }}
     >
-      <Icon icon={icon} tone="muted" size={dp(40)} />
+      <Icon icon={icon} tone="muted" size={dp(phone ? 44 : 36)} />
+      {!phone && (
+        <Text size="caption" weight="medium" tone="muted" lines={1}>
+          {text}
+        </Text>
+      )}
     </Press>
   );
 }
@@ -41,5 +50,5 @@ export function GearTile(size: TileSize): ReactNode {
 
 export function WipeTile(size: TileSize): ReactNode {
   const wipe = useStore(Wipe);
-  return <Tool {...size} label={say.wipe} icon={SprayCan} onPress={() => wipe.start()} />;
+  return <Tool {...size} label={say.wipe} text={homeWords.wipe} icon={SprayCan} onPress={() => wipe.start()} />;
 }

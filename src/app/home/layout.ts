@@ -49,24 +49,26 @@ function place(part: Part, frame: Frame, gap: number, frames: Map<TileName, Fram
   }
 }
 
-function measures({
-  fonts,
-  gap,
-  half,
-  dp,
-}: Theme): Record<'clock' | 'strip' | 'countdowns' | 'banner', number> & { rows(count: number): number } {
+function measures({ fonts, gap, half, dp }: Theme): Record<
+  'clock' | 'strip' | 'countdowns' | 'banner' | 'dinner' | 'chores',
+  number
+> & {
+  rows(count: number): number;
+} {
   const chrome = gap * 2 + fonts.label.lineHeight + half;
   return {
     clock: fonts.clock.lineHeight + fonts.title.lineHeight,
     strip: Math.max(dp(112), chrome + fonts.body.lineHeight),
-    countdowns: chrome + 5 * (fonts.body.lineHeight + dp(14)),
+    countdowns: chrome + 5 * Math.max(fonts.body.lineHeight + dp(2), dp(49)),
+    dinner: chrome + (fonts.body.lineHeight > dp(40) ? fonts.body.lineHeight : fonts.label.lineHeight * 2),
+    chores: chrome + fonts.body.lineHeight + dp(22),
     banner: fonts.label.lineHeight * 2 + gap * 2,
     rows: (count) => chrome + count * (fonts.body.lineHeight + dp(8)),
   };
 }
 
-const tools = ({ dp, target }: Theme): Part => ({
-  fixed: Math.max(target, dp(80)) * 2 + dp(16),
+const tools = ({ fonts, gap, target }: Theme): Part => ({
+  fixed: Math.max(target, Math.round(fonts.caption.fontSize * 5.2)) * 2 + gap,
   row: [{ tile: 'wipe' }, { tile: 'gear' }],
 });
 
@@ -81,12 +83,12 @@ function wide(theme: Theme, { banner, chores, dinner }: Extras): Part {
     column: [
       { tile: 'countdowns', fixed: size.countdowns },
       { tile: 'photo' },
-      chores && { tile: 'chores', fixed: size.strip + theme.gap },
+      chores && { tile: 'chores', fixed: size.chores },
     ],
   };
   const right: Part = {
     share: 26,
-    column: [dinner && { tile: 'dinner', fixed: size.strip }, { tile: 'shopping', share: 1.1 }, { tile: 'todo' }],
+    column: [dinner && { tile: 'dinner', fixed: size.dinner }, { tile: 'shopping', share: 1.18 }, { tile: 'todo' }],
   };
   const foot: Part = { fixed: size.strip, row: [{ tile: 'notes' }, tools(theme)] };
   return {
@@ -99,28 +101,29 @@ function wide(theme: Theme, { banner, chores, dinner }: Extras): Part {
 
 function upright(theme: Theme, { banner, chores, dinner }: Extras): Part {
   const size = measures(theme);
+  const left: Part = {
+    share: 60,
+    column: [
+      { tile: 'clock', fixed: size.clock },
+      { tile: 'today' },
+      { tile: 'countdowns', fixed: size.countdowns },
+      chores && { tile: 'chores', fixed: size.chores },
+    ],
+  };
+  const right: Part = {
+    share: 40,
+    column: [
+      { tile: 'photo', fixed: size.clock },
+      dinner && { tile: 'dinner', fixed: size.dinner },
+      { tile: 'shopping' },
+      { tile: 'todo' },
+      { tile: 'notes', share: 0.7 },
+    ],
+  };
   return {
     column: [
       banner && { tile: 'banner', fixed: size.banner },
-      {
-        fixed: size.clock + theme.gap,
-        row: [
-          { tile: 'clock', share: 62 },
-          { tile: 'photo', share: 38 },
-        ],
-      },
-      { tile: 'today' },
-      (chores || dinner) && {
-        fixed: size.strip + theme.gap,
-        row: [chores && { tile: 'chores', share: 56 }, dinner && { tile: 'dinner', share: 44 }],
-      },
-      {
-        fixed: size.countdowns + theme.gap + size.rows(chores || dinner ? 2 : 3),
-        row: [
-          { share: 56, column: [{ tile: 'countdowns', fixed: size.countdowns }, { tile: 'notes' }] },
-          { share: 44, column: [{ tile: 'shopping' }, { tile: 'todo' }] },
-        ],
-      },
+      { row: [left, right] },
       { fixed: size.strip, row: [{ tile: 'timer' }, tools(theme)] },
     ],
   };
@@ -143,8 +146,8 @@ function narrow(theme: Theme, { banner, chores, dinner }: Extras): Part {
       { tile: 'countdowns', fixed: size.countdowns },
       { fixed: size.rows(4), row: [{ tile: 'shopping' }, { tile: 'todo' }] },
       { fixed: size.rows(2), row: [{ tile: 'timer' }, { tile: 'notes' }] },
-      chores && { tile: 'chores', fixed: size.strip + theme.gap },
-      dinner && { tile: 'dinner', fixed: size.strip },
+      chores && { tile: 'chores', fixed: size.chores },
+      dinner && { tile: 'dinner', fixed: size.dinner },
       { tile: 'photo', fixed: theme.dp(360) },
     ],
   };
@@ -154,8 +157,8 @@ function narrow(theme: Theme, { banner, chores, dinner }: Extras): Part {
 export function homeLayout(theme: Theme, extras: Extras): { frames: Map<TileName, Frame>; height: number } {
   const { width, height, insets, gap, dp, phone, portrait, fonts } = theme;
   const margin = dp(20);
-  // Large system text can need more height than the screen has. Home then scrolls.
-  const least = fonts.body.lineHeight * (portrait ? 33 : 20);
+  // Very large system text can need more height than the screen has. Home then scrolls.
+  const least = fonts.body.lineHeight * (portrait ? 27 : 16);
   const page = {
     left: insets.left + margin,
     top: insets.top + margin,

@@ -118,7 +118,7 @@ export function DayList({ day, occurrences, large, filtered, onOpen }: DayListPr
       {occurrences.length > 0 ? (
         <FlashList data={occurrences} renderItem={renderRow} {...IN_ORDER} drawDistance={80} />
       ) : large ? (
-        <Empty icon={Coffee} title={nothing} hint={say.nothingHint} />
+        <Empty icon={Coffee} color="orange" title={nothing} hint={say.nothingHint} />
       ) : (
         <Text size="label" tone="muted" style={styles.nothing}>
           {nothing}

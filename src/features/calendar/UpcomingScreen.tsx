@@ -88,7 +88,7 @@ export const UpcomingScreen = observer(function UpcomingScreen(): ReactNode {
       {upcoming.length > 0 ? (
         <FlashList data={upcoming} renderItem={renderRow} {...IN_ORDER} drawDistance={120} />
       ) : (
-        <Empty icon={Hourglass} title={say.nothingUpcoming} hint={say.upcomingHint}>
+        <Empty icon={Hourglass} color="purple" title={say.nothingUpcoming} hint={say.upcomingHint}>
           <Button
             icon={Cake}
             label={agendaWords.addBirthday}

@@ -11,7 +11,7 @@ import { useLocale } from '../../ui/locale';
 import { namedByContent } from '../../ui/namedByContent';
 import { Press } from '../../ui/Press';
 import { Text } from '../../ui/Text';
-import { themedStyles, useTheme } from '../../ui/theme';
+import { themedStyles, useTheme, type Theme } from '../../ui/theme';
 import { DayCell } from './DayCell';
 import { entryOf, keyOf, spoken } from './entry';
 import { Badges } from './marks';
@@ -90,15 +90,21 @@ const EventCard = observer(function EventCard({
   );
 });
 
-const MOST_CARDS = 6;
+/** How many cards a day's column shows whole, with room for "+2 more" when that is not all. */
+function cardsThatFit({ dp, fonts, gap, height, portrait, target }: Theme, total: number): number {
+  const page = height - target * 2 - gap * 4;
+  const room = (portrait ? (page - target - gap * 2) * 0.6 : page) - target - gap;
+  const card = fonts.caption.lineHeight + fonts[portrait ? 'caption' : 'label'].lineHeight * 2 + dp(20);
+  return total * card <= room ? total : Math.max(1, Math.floor((room - target) / card));
+}
 
 /** A phone's columns are too narrow for words, so they hold dots. */
 export const WeekPage = observer(function WeekPage({ date, chosen, people, onPick, onOpen }: PageProps): ReactNode {
   const { wording, weekStart } = useLocale();
-  const { phone, portrait } = useTheme();
+  const theme = useTheme();
   const styles = useStyles();
   const days = useDays(startOfWeek(date, weekStart), 7, people);
-  const narrow = phone && portrait;
+  const narrow = theme.phone && theme.portrait;
   return (
     <View style={styles.page}>
       <View style={styles.row}>
@@ -109,14 +115,14 @@ export const WeekPage = observer(function WeekPage({ date, chosen, people, onPic
       {!narrow && (
         <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={[styles.row, styles.columns]}>
           {days.map(({ date: day, occurrences }, column) => {
-            const shown = occurrences.length > MOST_CARDS ? occurrences.slice(0, MOST_CARDS - 1) : occurrences;
+            const shown = occurrences.slice(0, cardsThatFit(theme, occurrences.length));
             const more = words.more(occurrences.length - shown.length);
             return (
               <View key={column} style={styles.column}>
                 {shown.map((one) => (
                   <EventCard key={keyOf(one)} one={one} date={day} onOpen={onOpen} />
                 ))}
-                {shown !== occurrences && (
+                {shown.length < occurrences.length && (
                   <Press
                     label={say.moreOn(more, wording.date(day, 'weekday'))}
                     onPress={() => onPick(day)}

@@ -1,4 +1,3 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { Chores } from '../../board/chores/chores';
 import { useBoard, useDraft, useStore } from '../../board/context';
@@ -7,10 +6,9 @@ import type { ChoreDraft, ChoreProblem } from '../../domain/chores/drafts';
 import { reanchored } from '../../domain/events/repeats';
 import { newId } from '../../domain/ids';
 import { choreWords as say } from '../../i18n/en/chores';
-import { words } from '../../i18n/en/common';
 import { Card, Row } from '../../ui/Box';
-import { Button } from '../../ui/Button';
 import { DateField } from '../../ui/DateField';
+import { EditorActions } from '../../ui/EditorActions';
 import { useGo, type ScreenProps } from '../../ui/navigation';
 import { RepeatField } from '../../ui/RepeatField';
 import { Stepper, Toggle } from '../../ui/rows';
@@ -57,7 +55,7 @@ export function ChoreEditor({ params }: ScreenProps<'ChoreEditor'>): ReactNode {
       back
       scroll
       title={chore ? say.editChore : say.addChore}
-      actions={<Button kind="primary" label={words.save} onPress={save} />}
+      actions={<EditorActions onSave={save} deleteLabel={say.deleteChore} onDelete={chore && remove} />}
     >
       <Columns>
         <Card>
@@ -114,11 +112,6 @@ export function ChoreEditor({ params }: ScreenProps<'ChoreEditor'>): ReactNode {
           </Card>
         </>
       </Columns>
-      {chore && (
-        <Row>
-          <Button kind="danger" icon={Trash} label={say.deleteChore} onPress={remove} />
-        </Row>
-      )}
     </Screen>
   );
 }

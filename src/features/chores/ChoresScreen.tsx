@@ -61,7 +61,7 @@ export const ChoresScreen = observer(function ChoresScreen(): ReactNode {
   if (people.length === 0) {
     return (
       <Screen title={say.title}>
-        <Empty icon={Star} title={say.none} hint={say.noneHint}>
+        <Empty icon={Star} color="gold" title={say.none} hint={say.noneHint}>
           <Button kind="primary" label={say.setUp} onPress={() => go.to('ChoreSetup')} />
         </Empty>
       </Screen>
@@ -86,7 +86,7 @@ export const ChoresScreen = observer(function ChoresScreen(): ReactNode {
       title={say.title}
       actions={
         <>
-          {!theme.phone && days}
+          {days}
           <Button
             icon={Pencil}
             iconOnly={theme.phone}
@@ -94,7 +94,6 @@ export const ChoresScreen = observer(function ChoresScreen(): ReactNode {
             text={say.setUpShort}
             onPress={() => go.to('ChoreSetup')}
           />
-          {theme.phone && days}
         </>
       }
     >

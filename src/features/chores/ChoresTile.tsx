@@ -25,7 +25,9 @@ export const ChoresTile = observer(function ChoresTile(size: TileSize): ReactNod
   const badge = fonts.body.lineHeight + 2;
   const fitting = (room: number, each: number): number => Math.floor((room + half) / (each + half));
   // When room runs short the figures go first, and the bars alone tell the story.
-  const figures = progress.length <= fitting(width, badge + fonts.label.fontSize * 2.6);
+  const figures =
+    progress.length <=
+    fitting(width, badge + half + fonts.caption.fontSize * (progress.some(({ total }) => total > 9) ? 2.8 : 1.7));
   const crowded = progress.length > fitting(width, badge);
   const shown = crowded ? progress.slice(0, fitting(width - fonts.caption.fontSize * 5, badge)) : progress;
   const said = progress.map(({ person, done, total }) => say.progress(person.name, done, total));
@@ -51,10 +53,8 @@ export const ChoresTile = observer(function ChoresTile(size: TileSize): ReactNod
           <View key={person.id} role="img" aria-label={say.progress(person.name, done, total)} style={styles.person}>
             <View aria-hidden style={[styles.line, !figures && styles.centred]}>
               <PersonBadge person={person} size={badge} />
-              {figures && done === total && <Icon icon={Check} tone={person.color} />}
-              {figures && done < total && (
-                <Text size={total < 10 ? 'label' : 'caption'} weight="bold" lines={1}>{`${done}/${total}`}</Text>
-              )}
+              {figures && done === total && <Icon icon={Check} tone={person.color} size={fonts.label.fontSize} />}
+              {figures && done < total && <Text size="caption" weight="bold" lines={1}>{`${done}/${total}`}</Text>}
             </View>
             <View style={styles.track}>
               <View

@@ -77,9 +77,9 @@ export const DutyCard = memo(function DutyCard(props: DutyCardProps): ReactNode 
             color={done ? person.color : color}
             size={fit === 'tight' ? target - 12 : Math.max(target - 8, dp(76))}
           />
-          {done && !roomy && (
-            <View style={[styles.seal, { borderColor: hue.solid }]}>
-              <Icon icon={Check} tone={person.color} size={dp(22)} />
+          {!roomy && (
+            <View style={[styles.seal, { borderColor: done ? hue.solid : colors.outline }]}>
+              {done && <Icon icon={Check} tone={person.color} size={dp(22)} />}
             </View>
           )}
         </Bounce>
@@ -93,7 +93,9 @@ export const DutyCard = memo(function DutyCard(props: DutyCardProps): ReactNode 
           <View style={styles.details}>
             {time && <Icon icon={skyAt(time)} tone={tone} size={fonts.caption.fontSize + 2} />}
             <Text size="caption" tone={tone} weight="medium" grow>
-              {[time && wording.time(time), stars > 1 && '★'.repeat(stars)].filter(Boolean).join(' ')}
+              {[time && wording.time(time), stars > 1 && (stars > 2 && !roomy ? `★${stars}` : '★'.repeat(stars))]
+                .filter(Boolean)
+                .join(' ')}
             </Text>
           </View>
         )}
@@ -127,7 +129,8 @@ const useStyles = themedStyles(({ colors, dp, target }) => {
       position: 'absolute',
       right: -dp(6),
       bottom: -dp(4),
-      padding: dp(3),
+      width: dp(28) + 4,
+      height: dp(28) + 4,
       borderWidth: 2,
       backgroundColor: colors.surface,
     },

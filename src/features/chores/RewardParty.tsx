@@ -59,7 +59,7 @@ function Party({ person, reward, stars, onClose }: RewardPartyProps): ReactNode 
             ms={2600}
           />
         ))}
-      <Text size="hero" weight="bold" tone={person.color} center lines={2}>
+      <Text size="timer" weight="bold" tone={person.color} center lines={2}>
         {say.wellDone(person.name)}
       </Text>
       <View style={styles.halo}>

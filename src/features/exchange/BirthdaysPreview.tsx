@@ -79,7 +79,7 @@ export function BirthdaysPreview({
     <PreviewScreen edited={ticked !== everyone} ready={ticked.size > 0} store={() => job.store(ticked)}>
       <Card>
         {offered.length === 0 ? (
-          <Empty icon={Cake} title={say.noBirthdays} hint={say.noBirthdaysHint}>
+          <Empty icon={Cake} color="pink" title={say.noBirthdays} hint={say.noBirthdaysHint}>
             <Button label={say.chooseAnother} onPress={onChooseAnother} />
           </Empty>
         ) : (

@@ -60,7 +60,7 @@ export const ImportScreen = observer(function ImportScreen(): ReactNode {
           <Card>
             {stage.at === 'refused' ? (
               <>
-                <Empty icon={FileX} title={say.notImported} hint={stage.file} />
+                <Empty icon={FileX} color="red" title={say.notImported} hint={stage.file} />
                 <Problem>{say.refused[stage.problem]}</Problem>
               </>
             ) : (

@@ -1,5 +1,4 @@
 import Pin from 'lucide-react-native/icons/pin';
-import Trash from 'lucide-react-native/icons/trash';
 import { useContext, useState, type ReactNode } from 'react';
 import { useBoard, useDraft, useStore } from '../../board/context';
 import { Notes, type NoteProblem } from '../../board/notes/notes';
@@ -9,9 +8,9 @@ import { isLongerThan, lengthOf } from '../../domain/text';
 import { words } from '../../i18n/en/common';
 import { noteWords as say } from '../../i18n/en/notes';
 import { KeyboardContext } from '../../ui/activity';
-import { Card, Row } from '../../ui/Box';
-import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Box';
 import { ColorPicker } from '../../ui/ColorPicker';
+import { EditorActions } from '../../ui/EditorActions';
 import { useGo, type ScreenProps } from '../../ui/navigation';
 import { Toggle } from '../../ui/rows';
 import { Columns, Screen } from '../../ui/Screen';
@@ -58,7 +57,7 @@ export function NoteEditor({ params }: ScreenProps<'NoteEditor'>): ReactNode {
       back
       scroll
       title={note ? say.edit : say.add}
-      actions={<Button kind="primary" label={words.save} onPress={save} />}
+      actions={<EditorActions onSave={save} deleteLabel={say.remove} onDelete={note && remove} />}
     >
       <Columns>
         <Card gap="half">
@@ -83,23 +82,16 @@ export function NoteEditor({ params }: ScreenProps<'NoteEditor'>): ReactNode {
             </Text>
           )}
         </Card>
-        <>
-          <Card>
-            <ColorPicker tints value={draft.color} onChange={(color) => change({ color })} />
-            <Toggle
-              icon={Pin}
-              label={say.pinToHome}
-              detail={say.pinDetail}
-              value={draft.pinned}
-              onChange={(pinned) => change({ pinned })}
-            />
-          </Card>
-          {note && (
-            <Row>
-              <Button kind="danger" icon={Trash} label={say.remove} onPress={remove} />
-            </Row>
-          )}
-        </>
+        <Card>
+          <ColorPicker tints value={draft.color} onChange={(color) => change({ color })} />
+          <Toggle
+            icon={Pin}
+            label={say.pinToHome}
+            detail={say.pinDetail}
+            value={draft.pinned}
+            onChange={(pinned) => change({ pinned })}
+          />
+        </Card>
       </Columns>
     </Screen>
   );

@@ -41,7 +41,7 @@ export const NotesScreen = observer(function NotesScreen(): ReactNode {
   return (
     <Screen title={notesTileWords.title} actions={<Button kind="primary" icon={Plus} label={say.add} onPress={add} />}>
       {all.length === 0 ? (
-        <Empty icon={StickyNote} title={say.none} hint={say.noneHint} />
+        <Empty icon={StickyNote} color="gold" title={say.none} hint={say.noneHint} />
       ) : (
         <View style={{ flex: 1, margin: -half }}>
           <FlashList

@@ -1,3 +1,4 @@
+import Pin from 'lucide-react-native/icons/pin';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
@@ -7,87 +8,103 @@ import { byPinThenAge, flattened } from '../../domain/notes';
 import type { Note } from '../../domain/records/notes';
 import { words } from '../../i18n/en/common';
 import { notesTileWords as say } from '../../i18n/en/notesTile';
+import { Icon } from '../../ui/Icon';
 import { useGo } from '../../ui/navigation';
+import { Press } from '../../ui/Press';
 import { Text } from '../../ui/Text';
 import { themedStyles, useTheme, type Theme } from '../../ui/theme';
-import { Tile, roomIn, type TileSize } from '../../ui/Tile';
+import { Tile, roomIn, widthOf, type TileSize } from '../../ui/Tile';
 
 interface Slip {
   note: Note;
-  lines: number;
+  /** Its share of the tile's length. */
+  length: number;
 }
 
-/** An average letter's width, as a share of its size. */
-const LETTER = 0.52;
+/** Lines break between words, which wastes some of each. */
+const RAGGED = 1.2;
 
-/** Whole notes come before more notes. In a strip one line high they stand side by side. */
-function arrange({ fonts, half, dp }: Theme, notes: Note[], room: TileSize): { slips: Slip[]; across: boolean } {
+const isStrip = ({ width, height }: TileSize): boolean => width > height * 3;
+
+/** Whole notes come before more notes. In a strip they stand side by side. */
+function arrange({ fonts, gap, half }: Theme, notes: Note[], size: TileSize): Slip[] {
   const { fontSize, lineHeight } = fonts.label;
-  const widthOf = (note: Note): number => flattened(note).length * fontSize * LETTER + dp(24);
-  const across = room.height < lineHeight * 2 + dp(8);
+  const margins = gap * 2 + fontSize + half;
   const slips: Slip[] = [];
-  let left = across ? room.width : room.height;
+  let left = isStrip(size) ? size.width : size.height;
   for (const note of notes) {
-    const fits = Math.floor((left - dp(8)) / lineHeight);
-    if (slips.length > 0 && (across ? left < Math.min(widthOf(note), fontSize * 9) : fits < 1)) break;
-    const lines = across ? 1 : Math.min(fits, Math.ceil(widthOf(note) / room.width));
-    slips.push({ note, lines });
-    left -= half + (across ? widthOf(note) : lines * lineHeight + dp(8));
+    const text = widthOf(flattened(note), fontSize) * RAGGED;
+    const length = isStrip(size)
+      ? margins + Math.max(fontSize * 6, text / Math.min(2, Math.floor((size.height - gap) / lineHeight)))
+      : gap + lineHeight * Math.ceil(text / (size.width - margins));
+    if (slips.length > 0 && length > left) break;
+    slips.push({ note, length: Math.min(length, left) });
+    left -= length + half;
   }
-  return { slips, across };
+  return slips;
+}
+
+/** Pinned notes take the tile's place, as they would the fridge door's. */
+function Pinned({ notes, onPress, ...size }: TileSize & { notes: Note[]; onPress: () => void }): ReactNode {
+  const theme = useTheme();
+  const { colors, fonts, gap, half } = theme;
+  const styles = useStyles();
+  const slips = arrange(theme, notes, size);
+  const unseen = notes.length - slips.length;
+  const total = slips.reduce((sum, { length }) => sum + length, 0);
+  const heightOf = (length: number): number =>
+    isStrip(size) ? size.height : ((size.height - half * (slips.length - 1)) * length) / total;
+  const label = say.label([...slips.map(({ note }) => flattened(note)), unseen > 0 ? words.more(unseen) : '']);
+  return (
+    <Press label={label} onPress={onPress} style={[size, styles.slips, isStrip(size) && styles.across]}>
+      {slips.map(({ note, length }, index) => (
+        <View key={note.id} style={[styles.slip, { flex: length, backgroundColor: colors.hues[note.color].tint }]}>
+          <Icon filled icon={Pin} tone={note.color} size={fonts.label.fontSize} />
+          <Text
+            grow
+            size="label"
+            weight="medium"
+            lines={Math.max(1, Math.floor((heightOf(length) - gap) / fonts.label.lineHeight))}
+          >
+            {flattened(note)}
+          </Text>
+          {unseen > 0 && index === slips.length - 1 && (
+            <Text size="caption" weight="bold" tone={note.color} style={styles.unseen}>{`+${unseen}`}</Text>
+          )}
+        </View>
+      ))}
+    </Press>
+  );
 }
 
 export const NotesTile = observer(function NotesTile(size: TileSize): ReactNode {
   const { all } = useBoard().records.notes;
   const theme = useTheme();
-  const styles = useStyles();
   const go = useGo();
+  const open = (): void => go.to('Notes');
   const pinned = all.filter((note) => note.pinned).sort(byPinThenAge);
-  const room = roomIn(theme, size);
-  const { slips, across } = arrange(theme, pinned, room);
-  const hint = pinned.length > 0 ? '' : all.length > 0 ? say.nonePinned : say.none;
-  const narrow = room.width < theme.fonts.label.fontSize * 11;
-  const unseen = pinned.length - slips.length;
-  const more = unseen === 0 ? '' : narrow ? `+${unseen}` : words.more(unseen);
+  if (pinned.length > 0) return <Pinned notes={pinned} onPress={open} {...size} />;
+  const hint = all.length > 0 ? say.nonePinned : say.none;
+  const lines = Math.max(1, Math.floor(roomIn(theme, size).height / theme.fonts.label.lineHeight));
   return (
-    <Tile
-      {...size}
-      title={say.title}
-      icon={StickyNote}
-      tone="gold"
-      aside={more}
-      label={say.label([more, hint, ...slips.map(({ note }) => flattened(note))])}
-      onPress={() => go.to('Notes')}
-    >
-      {hint ? (
-        <Text size="label" tone="muted" lines={across ? 1 : 2}>
-          {hint}
-        </Text>
-      ) : (
-        <View style={[styles.slips, across && styles.across]}>
-          {slips.map(({ note, lines }, index) => (
-            <View
-              key={note.id}
-              style={[
-                styles.slip,
-                { backgroundColor: theme.colors.hues[note.color].tint },
-                across && index === slips.length - 1 && styles.last,
-              ]}
-            >
-              <Text size="label" weight="medium" lines={lines}>
-                {flattened(note)}
-              </Text>
-            </View>
-          ))}
-        </View>
-      )}
+    <Tile {...size} title={say.title} icon={StickyNote} tone="gold" label={say.label([hint])} onPress={open}>
+      <Text size="label" tone="muted" lines={lines}>
+        {hint}
+      </Text>
     </Tile>
   );
 });
 
-const useStyles = themedStyles(({ dp, half }) => ({
-  slips: { gap: half },
+const useStyles = themedStyles(({ dp, gap, half, radius }) => ({
+  slips: { gap: half, borderRadius: radius },
   across: { flexDirection: 'row' },
-  slip: { paddingHorizontal: dp(12), paddingVertical: dp(8) / 2, borderRadius: dp(10) },
-  last: { flexShrink: 1 },
+  slip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: half,
+    paddingHorizontal: gap,
+    borderRadius: radius,
+    borderTopLeftRadius: dp(6),
+  },
+  unseen: { alignSelf: 'flex-end', marginBottom: half },
 }));

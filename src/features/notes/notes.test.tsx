@@ -66,7 +66,7 @@ test('a deleted note comes back with Undo', async () => {
 test('a 201st note is refused, while the others can still be edited', async () => {
   const notes = Array.from({ length: 200 }, (_, index) => aNote(`Note ${index}`, { pinned: true }));
   const { board } = await openApp({ records: { notes } });
-  await press(/^Notes: \+\d+ more; Note 199/);
+  await press(/^Notes: Note 199; .*\+\d+ more$/);
   await press('Add note');
   expect(screen.getByText(/^The board holds 200 notes/)).toBeVisible();
   await press('Note 199');

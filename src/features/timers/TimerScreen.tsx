@@ -80,7 +80,7 @@ export const TimerScreen = observer(function TimerScreen(): ReactNode {
       <Presets />
       {all.length === 0 ? (
         <View style={styles.none}>
-          <Empty icon={TimerIcon} title={say.none} hint={say.noneHint} />
+          <Empty icon={TimerIcon} color="orange" title={say.none} hint={say.noneHint} />
         </View>
       ) : (
         <>

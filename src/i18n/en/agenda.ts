@@ -15,7 +15,6 @@ export const agendaWords = {
   addBirthday: 'Add a birthday',
   importCalendar: 'Import a calendar',
   noCountdowns: 'Nothing to count down to',
-  countdownsHint: 'Add a birthday, a trip or a holiday.',
   days: 'days',
   daysLeft: (days: number): string => (days === 1 ? words.tomorrow : `${days} days`),
   inDays: (days: number): string =>

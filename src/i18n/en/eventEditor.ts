@@ -44,7 +44,7 @@ export const editorWords = {
   noYear: 'No year',
   birthYearHint: 'With a birth year, the board shows the age.',
   more: 'More options',
-  moreDetail: { event: 'Repeats, people, place, note, reminder', birthday: 'People, note, reminder' },
+  moreDetail: { event: 'Repeats, place, note, reminder', birthday: 'Place, note, reminder' },
   repeats: 'Repeats',
   people: 'Who',
   addPeople: 'Add people',

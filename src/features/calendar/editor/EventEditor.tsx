@@ -1,7 +1,6 @@
 import Cake from 'lucide-react-native/icons/cake';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { Events } from '../../../board/calendar/events';
 import { useBoard, useDraft, useStore } from '../../../board/context';
@@ -17,12 +16,12 @@ import {
 import type { EventDraft, EventProblem } from '../../../domain/events/drafts';
 import { editScopes, type Opened, type Scope } from '../../../domain/events/series';
 import { newId } from '../../../domain/ids';
-import { words } from '../../../i18n/en/common';
 import { editorWords as say } from '../../../i18n/en/eventEditor';
 import { Card } from '../../../ui/Box';
 import { Button } from '../../../ui/Button';
 import { Choice } from '../../../ui/Choice';
 import { ColorPicker } from '../../../ui/ColorPicker';
+import { EditorActions } from '../../../ui/EditorActions';
 import { useLocale } from '../../../ui/locale';
 import { useGo, type ScreenProps } from '../../../ui/navigation';
 import { Columns, Screen } from '../../../ui/Screen';
@@ -34,7 +33,7 @@ import { ScopeDialog } from '../ScopeDialog';
 import { useDeleteEvent } from '../useDeleteEvent';
 import { BirthdayFields } from './BirthdayFields';
 import { problemWith } from './fields';
-import { DetailFields, OptionFields, usesMore } from './MoreFields';
+import { DetailFields, OptionFields, WhoField, usesMore } from './MoreFields';
 import { TimingFields } from './TimingFields';
 
 const KINDS = [
@@ -96,19 +95,7 @@ export function EventEditor({ params }: ScreenProps<'EventEditor'>): ReactNode {
   const twoColumns = !phone && !portrait;
   const details = more && <DetailFields {...fields} />;
   const actions = (
-    <>
-      {opened && (
-        <Button
-          kind="danger"
-          icon={Trash}
-          iconOnly={phone}
-          label={say.deleteEvent[kind]}
-          text={words.delete}
-          onPress={() => askToDelete(opened)}
-        />
-      )}
-      <Button kind="primary" label={words.save} onPress={save} />
-    </>
+    <EditorActions onSave={save} deleteLabel={say.deleteEvent[kind]} onDelete={opened && (() => askToDelete(opened))} />
   );
   return (
     <Screen back scroll title={(opened ? say.editEvent : say.newEvent)[kind]} actions={actions}>
@@ -119,6 +106,7 @@ export function EventEditor({ params }: ScreenProps<'EventEditor'>): ReactNode {
             <TextField
               label={say.title}
               placeholder={say.titleHint[kind]}
+              autoFocus={!opened}
               returnKeyType="done"
               value={draft.title}
               problem={problemWith('title', refused)}
@@ -130,6 +118,7 @@ export function EventEditor({ params }: ScreenProps<'EventEditor'>): ReactNode {
               value={kind}
               onChange={(next) => onChange(withKind(draft, next, opened?.date))}
             />
+            <WhoField {...fields} />
             <ColorPicker value={draft.color} onChange={(color) => onChange({ color })} />
           </Card>
           {twoColumns && details}

@@ -24,14 +24,12 @@ import { problemWith, type FieldsProps } from './fields';
 
 /** Whether anything is set that the simple editor would hide. */
 export function usesMore(draft: EventDraft): boolean {
-  const { people, place, note, reminder, pinned, schoolHoliday, skipsHolidays } = draft;
+  const { place, note, reminder, pinned, schoolHoliday, skipsHolidays } = draft;
   const repeats = draft.kind === 'event' && ruleOf(draft) !== null && draft.rrule !== 'FREQ=YEARLY';
-  return Boolean(
-    repeats || people.length > 0 || place || note || reminder !== null || pinned || schoolHoliday || skipsHolidays,
-  );
+  return Boolean(repeats || place || note || reminder !== null || pinned || schoolHoliday || skipsHolidays);
 }
 
-export const DetailFields = observer(function DetailFields({ draft, problem, onChange }: FieldsProps): ReactNode {
+export const WhoField = observer(function WhoField({ draft, onChange }: FieldsProps): ReactNode {
   const people = useStore(People);
   const go = useGo();
   function choose(chosen: string[]): void {
@@ -41,10 +39,15 @@ export const DetailFields = observer(function DetailFields({ draft, problem, onC
     onChange({ people: chosen, color });
   }
   return (
+    <PeoplePicker label={say.people} people={people.all} chosen={draft.people} onChange={choose}>
+      {people.all.length === 0 && <Button icon={Plus} label={say.addPeople} onPress={() => go.to('People')} />}
+    </PeoplePicker>
+  );
+});
+
+export function DetailFields({ draft, problem, onChange }: FieldsProps): ReactNode {
+  return (
     <Card>
-      <PeoplePicker label={say.people} people={people.all} chosen={draft.people} onChange={choose}>
-        {people.all.length === 0 && <Button icon={Plus} label={say.addPeople} onPress={() => go.to('People')} />}
-      </PeoplePicker>
       <TextField
         label={say.place}
         value={draft.place ?? ''}
@@ -61,7 +64,7 @@ export const DetailFields = observer(function DetailFields({ draft, problem, onC
       />
     </Card>
   );
-});
+}
 
 function ReminderField({ draft, onChange }: Omit<FieldsProps, 'problem'>): ReactNode {
   const { wording } = useLocale();

@@ -1,6 +1,7 @@
 import Cake from 'lucide-react-native/icons/cake';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Pin from 'lucide-react-native/icons/pin';
+import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -16,9 +17,9 @@ import { useLocale } from '../../../ui/locale';
 import { useGo } from '../../../ui/navigation';
 import { Text } from '../../../ui/Text';
 import { themedStyles, useTheme, type Theme } from '../../../ui/theme';
-import { Tile, roomIn, type TileSize } from '../../../ui/Tile';
+import { Tile, TileHint, roomIn, widthOf, type TileSize } from '../../../ui/Tile';
 import { ageText, keyOf } from '../entry';
-import { widthOf } from './fit';
+import { Invitation, invitationHeight } from './Invitation';
 
 interface Row {
   readonly one: Occurrence;
@@ -32,11 +33,11 @@ interface Row {
 function rowOf({ dp, fonts }: Theme, one: Occurrence, days: number, width: number): Row {
   const count =
     days === 1
-      ? widthOf(words.tomorrow, fonts.label.fontSize) * 1.1
+      ? widthOf(words.tomorrow, fonts.label.fontSize)
       : widthOf(`${days}`, fonts.title.fontSize) + fonts.caption.fontSize * 2.5;
-  const room = width - fonts.label.fontSize - count - dp(20);
+  const room = width - fonts.label.fontSize - count - dp(32);
   const fitsAt = (size: 'body' | 'label', age: string): boolean =>
-    widthOf(one.event.title, fonts[size].fontSize) * 0.96 + widthOf(age, fonts.caption.fontSize) <= room;
+    widthOf(one.event.title, fonts[size].fontSize) + widthOf(age, fonts.caption.fontSize) <= room;
   const age = fitsAt('label', ageText(one)) ? ageText(one) : '';
   return { one, days, age, fits: fitsAt('body', age) ? 'body' : fitsAt('label', age) ? 'label' : null };
 }
@@ -85,38 +86,41 @@ function Countdown({ row, small, height }: { row: Row; small: boolean; height: n
 export const CountdownsTile = observer(function CountdownsTile(size: TileSize): ReactNode {
   const { countdowns } = useStore(Agenda);
   const { today } = useLocale();
-  const styles = useStyles();
   const go = useGo();
   const theme = useTheme();
   const room = roomIn(theme, size);
   const rows = countdowns.map((one) => rowOf(theme, one, daysBetween(today, one.startDate), room.width));
   const small = rows.some(({ fits }) => fits === 'label');
   const said = rows.map(({ one, days, age }) => `${`${one.event.title} ${age}`.trim()} – ${say.daysLeft(days)}`);
-  const label = [say.upcoming, ...(said.length > 0 ? said : [say.noCountdowns, say.countdownsHint])].join('. ');
+  const label = [say.upcoming, ...(said.length > 0 ? said : [say.noCountdowns])].join('. ');
   return (
-    <Tile {...size} label={label} title={say.upcoming} icon={Hourglass} tone="purple" onPress={() => go.to('Upcoming')}>
-      {rows.map((row) => (
-        <Countdown key={keyOf(row.one)} row={row} small={small} height={Math.floor(room.height / COUNTDOWNS)} />
-      ))}
-      {countdowns.length === 0 && (
-        <View style={styles.empty}>
-          <Text size="label" weight="medium" center>
-            {say.noCountdowns}
-          </Text>
-          <Text size="caption" tone="muted" center>
-            {say.countdownsHint}
-          </Text>
-        </View>
+    <>
+      <Tile
+        {...size}
+        label={label}
+        title={say.upcoming}
+        icon={Hourglass}
+        tone="purple"
+        onPress={() => go.to('Upcoming')}
+      >
+        {rows.map((row) => (
+          <Countdown key={keyOf(row.one)} row={row} small={small} height={Math.floor(room.height / COUNTDOWNS)} />
+        ))}
+        {rows.length === 0 && (
+          <TileHint icon={Cake} color="pink" title={say.noCountdowns} room={room.height - invitationHeight(theme)} />
+        )}
+      </Tile>
+      {rows.length === 0 && (
+        <Invitation icon={Plus} label={say.addBirthday} onPress={() => go.to('EventEditor', { kind: 'birthday' })} />
       )}
-    </Tile>
+    </>
   );
 });
 
-const useStyles = themedStyles(({ dp, fonts, half, pad }) => ({
+const useStyles = themedStyles(({ dp, fonts, half }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: dp(10) },
   mark: { width: fonts.label.fontSize + 2, alignItems: 'center' },
   dot: { width: dp(14), height: dp(14), borderRadius: dp(7) },
   name: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: half },
   shrink: { flexShrink: 1 },
-  empty: { flex: 1, justifyContent: 'center', gap: half, marginBottom: pad },
 }));

@@ -12,11 +12,11 @@ import { Icon } from '../../../ui/Icon';
 import { useLocale } from '../../../ui/locale';
 import { Text } from '../../../ui/Text';
 import { themedStyles, useTheme } from '../../../ui/theme';
-import { More, type TileSize } from '../../../ui/Tile';
+import { More, widthOf, type TileSize } from '../../../ui/Tile';
 import { entryOf, keyOf } from '../entry';
 import { Badges, Mark, unmarked } from '../marks';
 import { Confetti } from './Confetti';
-import { celebrates, fitDay, measuresOf, smallSize, widthOf, type Fit, type Line } from './fit';
+import { celebrates, fitDay, measuresOf, smallSize, type Fit, type Line } from './fit';
 
 /** Call it in an observer. */
 export function useDayFit(room: TileSize): Fit & { free: boolean } {
@@ -34,7 +34,8 @@ export function useDayFit(room: TileSize): Fit & { free: boolean } {
   return { ...fitDay(useTheme(), room, day, today), free: day.today.length === 0 };
 }
 
-function EventLine({ line: { entry, style, over, lines, spare }, air }: { line: Line; air: number }): ReactNode {
+function EventLine({ line, fit: { air, columns } }: { line: Line; fit: Fit }): ReactNode {
+  const { entry, style, over, lines, spare } = line;
   const theme = useTheme();
   const styles = useStyles();
   const party = celebrates(entry, useLocale().today);
@@ -42,16 +43,16 @@ function EventLine({ line: { entry, style, over, lines, spare }, air }: { line: 
   const { fonts } = theme;
   const size = measuresOf(theme, style);
   const small = smallSize(style);
-  const others = over ? [] : unmarked(entry);
+  const others = line.badges ? unmarked(entry) : [];
   const badge = fonts[style.stacked ? small : 'label'].lineHeight;
   const badges = <Badges people={others} size={badge} most={style.stacked ? 5 : 3} />;
   const when = (
     <Text
-      size={!style.stacked && widthOf(entry.start, fonts.label.fontSize) > size.time * 1.05 ? 'caption' : small}
+      size={!style.stacked && widthOf(entry.start, fonts.label.fontSize) > columns.time ? 'caption' : small}
       weight="bold"
       tone={over ? 'muted' : color}
       lines={1}
-      style={style.stacked ? styles.when : { width: size.time }}
+      style={style.stacked ? styles.when : { width: columns.time }}
     >
       {style.stacked ? (party ? say.happyBirthday : entry.when) : entry.start}
     </Text>
@@ -85,11 +86,13 @@ function EventLine({ line: { entry, style, over, lines, spare }, air }: { line: 
     <View style={[styles.line, { marginTop: air, marginBottom: size.gap }, band]}>
       {party && roomy && entry.detail === '' && <Confetti />}
       {over ? (
-        <View role="img" aria-label={say.finished} style={[styles.tick, { width: size.mark }]}>
+        <View role="img" aria-label={say.finished} style={[styles.lead, { width: columns.mark }]}>
           <Icon icon={Check} tone="muted" size={fonts.label.fontSize} />
         </View>
       ) : (
-        <Mark entry={entry} size={size.mark} />
+        <View style={[styles.lead, { width: columns.mark }]}>
+          <Mark entry={entry} size={size.mark} />
+        </View>
       )}
       {style.stacked ? (
         <View style={styles.grow}>
@@ -115,7 +118,7 @@ function EventLine({ line: { entry, style, over, lines, spare }, air }: { line: 
 export function DayLines({ fit }: { fit: Fit & { free: boolean } }): ReactNode {
   const styles = useStyles();
   const lines = (list: readonly Line[]): ReactNode =>
-    list.map((line) => <EventLine key={line.entry.key} line={line} air={fit.air} />);
+    list.map((line) => <EventLine key={line.entry.key} line={line} fit={fit} />);
   return (
     <>
       {fit.free && (
@@ -126,7 +129,7 @@ export function DayLines({ fit }: { fit: Fit & { free: boolean } }): ReactNode {
       {lines(fit.today)}
       {fit.tomorrow.length > 0 && (
         <View style={[styles.meta, styles.free, { marginTop: fit.air }]}>
-          <Text size="label" weight="bold" tone="accent">
+          <Text size="label" weight="bold" tone="blue">
             {words.tomorrow}
           </Text>
           <View style={styles.rule} />
@@ -144,7 +147,7 @@ const useStyles = themedStyles(({ colors, dp, half }) => ({
   meta: { flexDirection: 'row', alignItems: 'center', gap: dp(10) },
   name: { flexDirection: 'row', alignItems: 'baseline', gap: dp(10) },
   when: { maxWidth: '100%' },
-  tick: { alignItems: 'center' },
+  lead: { alignItems: 'center' },
   grow: { flex: 1 },
   shrink: { flexShrink: 1 },
   free: { marginBottom: half },

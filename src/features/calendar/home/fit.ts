@@ -1,5 +1,5 @@
 import type { Theme } from '../../../ui/theme';
-import type { TileSize } from '../../../ui/Tile';
+import { widthOf, type TileSize } from '../../../ui/Tile';
 import type { Entry } from '../entry';
 import { unmarked } from '../marks';
 
@@ -17,6 +17,8 @@ export interface Line {
   readonly lines: number;
   /** The width that its title leaves free. */
   readonly spare: number;
+  /** False when badges would cut the title down to a word. */
+  readonly badges: boolean;
 }
 
 export interface Fit {
@@ -25,6 +27,8 @@ export interface Fit {
   readonly hidden: number;
   /** Spare height, shared out above each row. */
   readonly air: number;
+  /** The widths of the columns that line the rows up: the marks, and the times beside titles. */
+  readonly columns: { readonly mark: number; readonly time: number };
 }
 
 export interface Day {
@@ -33,16 +37,12 @@ export interface Day {
   readonly tomorrow: readonly Entry[];
 }
 
-/** A letter is about this share of the font size wide. Guessing lets Home draw once, without measuring. */
-const LETTER = 0.52;
 const COMPACT: RowStyle = { size: 'body', stacked: false };
 /** Largest first. */
 const STYLES: readonly RowStyle[] = (['hero', 'title', 'body'] as const).flatMap((size) => [
   { size, stacked: true },
   { size, stacked: false },
 ]);
-
-export const widthOf = (text: string, fontSize: number): number => text.length * fontSize * LETTER;
 
 export const celebrates = ({ one }: Entry, today: string): boolean =>
   one.event.kind === 'birthday' && one.startDate === today;
@@ -51,11 +51,10 @@ export const smallSize = ({ size, stacked }: RowStyle): 'label' | 'caption' =>
   stacked && size === 'body' ? 'caption' : 'label';
 
 /** The lengths that a row is drawn with. */
-export function measuresOf({ fonts, dp }: Theme, style: RowStyle): Record<'mark' | 'time' | 'gap' | 'band', number> {
+export function measuresOf({ fonts, dp }: Theme, style: RowStyle): Record<'mark' | 'gap' | 'band', number> {
   const { lineHeight } = fonts[style.size];
   return {
     mark: style.stacked ? Math.min(dp(56), lineHeight + dp(8)) : Math.min(dp(48), lineHeight),
-    time: Math.ceil(fonts.label.fontSize * 3.9),
     gap: dp(style.size === 'body' ? 8 : 14),
     band: dp(style.stacked ? 10 : 4),
   };
@@ -65,15 +64,24 @@ export function measuresOf({ fonts, dp }: Theme, style: RowStyle): Record<'mark'
 export function fitDay(theme: Theme, room: TileSize, { today, isOver, tomorrow }: Day, date: string): Fit {
   const { fonts, gap, half } = theme;
   const ahead = today.filter((entry) => !isOver(entry));
+  const starts = [...today, ...tomorrow].filter((entry) => !celebrates(entry, date)).map(({ start }) => start);
+  const time = Math.ceil(
+    Math.min(
+      fonts.label.fontSize * 4.4,
+      [...new Set(starts)].reduce((widest, start) => Math.max(widest, widthOf(start, fonts.label.fontSize) * 1.04), 0),
+    ),
+  );
 
   function lineOf(entry: Entry, style: RowStyle, over: boolean): Line {
-    const { mark, time } = measuresOf(theme, style);
-    const badges = Math.min(unmarked(entry).length, 3) * fonts.label.lineHeight;
-    const beside = style.stacked ? 0 : badges + (celebrates(entry, date) ? 0 : time + gap);
-    const width = room.width - mark - gap - beside;
+    const { mark } = measuresOf(theme, style);
     const wanted = widthOf(entry.one.event.title, fonts[style.size].fontSize) + widthOf(entry.age, fonts.body.fontSize);
+    const open = room.width - mark - gap - (style.stacked || celebrates(entry, date) ? 0 : time + gap);
+    const beside =
+      style.stacked || over ? 0 : Math.min(unmarked(entry).length, 3) * (fonts.label.lineHeight + half / 2);
+    const badges = !over && (beside === 0 || open - beside >= Math.min(wanted, fonts.body.fontSize * 10));
+    const width = open - (badges ? beside : 0);
     const lines = style.stacked && wanted > width ? 2 : 1;
-    return { entry, style, over, lines, spare: width * lines - wanted };
+    return { entry, style, over, lines, spare: width * lines - wanted, badges };
   }
 
   function heightOf({ entry, style, lines }: Line): number {
@@ -94,7 +102,8 @@ export function fitDay(theme: Theme, room: TileSize, { today, isOver, tomorrow }
     const more = hidden > 0 ? fonts.caption.lineHeight : -half;
     const left = room.height - noEvents - heading - more - rows.reduce((sum, line) => sum + heightOf(line), 0);
     const air = Math.min(gap, Math.floor(left / (rows.length + 2)));
-    return left < 0 ? null : { today: first, tomorrow: second, hidden, air };
+    const columns = { mark: Math.max(0, ...rows.map((line) => measuresOf(theme, line.style).mark)), time };
+    return left < 0 ? null : { today: first, tomorrow: second, hidden, air, columns };
   }
 
   const most = Math.floor(room.height / fonts.body.lineHeight);
@@ -109,5 +118,5 @@ export function fitDay(theme: Theme, room: TileSize, { today, isOver, tomorrow }
     const fit = laidOut(COMPACT, keep(today), keep(tomorrow));
     if (fit) return fit;
   }
-  return { today: [], tomorrow: [], hidden: byClaim.length, air: 0 };
+  return { today: [], tomorrow: [], hidden: byClaim.length, air: 0, columns: { mark: 0, time } };
 }
