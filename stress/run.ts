@@ -5,11 +5,15 @@ import { parseArgs } from 'node:util';
 import { serveSite } from '../e2e/support/site';
 import { browserKills } from './kills/browser';
 import { sqliteKills } from './kills/sqlite';
+import { monkey } from './monkey/monkey';
+import { soak } from './soak';
 
 /** Each part's size in the long form and in the short one. */
 const PARTS = {
   'browser-kills': { run: browserKills, long: 200, short: 3 },
   'sqlite-kills': { run: sqliteKills, long: 200, short: 6 },
+  monkey: { run: monkey, long: 10_000, short: 150 },
+  soak: { run: soak, long: 30, short: 2 },
 };
 
 const USAGE = `Usage: npm run stress -- [${Object.keys(PARTS).join(' | ')}]… [--seed N] [--size N] [--short]`;

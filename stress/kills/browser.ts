@@ -54,7 +54,7 @@ async function openBoard(profile: string, site: string): Promise<Victim> {
   const session = await context.browser().newBrowserCDPSession();
   const { processInfo } = await session.send('SystemInfo.getProcessInfo');
   const { id } = processInfo.find(({ type }) => type === 'browser');
-  await inject(context, 'stored', 'signals');
+  await inject(context, ['stored', 'signals']);
   const [page] = context.pages();
   const signals = new EventEmitter();
   let transactions = 0;
