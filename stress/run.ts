@@ -6,6 +6,7 @@ import { serveSite } from '../e2e/support/site';
 import { browserKills } from './kills/browser';
 import { sqliteKills } from './kills/sqlite';
 import { monkey } from './monkey/monkey';
+import { properties } from './properties';
 import { soak } from './soak';
 
 /** Each part's size in the long form and in the short one. */
@@ -14,6 +15,8 @@ const PARTS = {
   'sqlite-kills': { run: sqliteKills, long: 200, short: 6 },
   monkey: { run: monkey, long: 10_000, short: 150 },
   soak: { run: soak, long: 30, short: 2 },
+  // Jest runs the short form of these.
+  properties: { run: properties, long: 300, short: 0 },
 };
 
 const USAGE = `Usage: npm run stress -- [${Object.keys(PARTS).join(' | ')}]… [--seed N] [--size N] [--short]`;

@@ -59,9 +59,12 @@ export function chooser(random: Random) {
       return (urge * (control.everywhere ? 0.3 : 1)) / (1 + tried) ** 2 / keys.filter((other) => other === key).length;
     }
 
-    const filled = controls.some(({ role, empty, invalid }) => role === 'textbox' && !empty && !invalid);
-    const submit = filled && random.chance(0.15) && controls.find(({ name }) => /^(Save|Add)$/.test(name));
-    const control = submit || random.weighted(controls, weightOf);
+    // Left to chance, few forms would be both filled in and saved.
+    const fields = controls.filter(({ role }) => role === 'textbox');
+    const filled = fields.some(({ empty, invalid }) => !empty && !invalid);
+    const submit = filled && random.chance(0.25) && controls.find(({ name }) => /^(Save|Add)$/.test(name));
+    const field = random.chance(0.25) && random.pick(fields);
+    const control = submit || field || random.weighted(controls, weightOf);
     last = { key: keyOf(control), place };
     tries.set(last.key, (tries.get(last.key) ?? 0) + 1);
     return control;

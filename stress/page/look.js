@@ -8,7 +8,8 @@
 
   /** Equal for controls that have the same style and icon, such as the pencils of a list's rows. */
   function shapeOf(control) {
-    const icon = control.querySelector('svg')?.innerHTML.replace(/ stroke="[^"]*"/g, '') ?? '';
+    const drawing = control.role === 'radio' ? null : control.querySelector('svg');
+    const icon = drawing?.innerHTML.replace(/ stroke="[^"]*"/g, '') ?? '';
     let hash = 0;
     for (const letter of `${control.role} ${control.className} ${icon}`) hash = (hash * 31 + letter.charCodeAt(0)) | 0;
     return hash;
