@@ -58,11 +58,16 @@ export async function soak({ size, seed, short, folder, site }): Promise<void> {
         await page.evaluate(`household.hour(${JSON.stringify(wanted)})`);
         assert.deepEqual(faults, []);
       }
-      noons[`day ${day}`] = await measure();
+      const held = await measure();
+      noons[`day ${day}`] = held;
+      console.log(
+        `Day ${day}: ${Object.entries(held)
+          .map(([name, amount]) => `${name} ${amount}`)
+          .join(', ')}`,
+      );
     }
 
     const days = Object.entries(noons);
-    console.table(Object.fromEntries(days.filter((_, index) => index < 2 || index % 5 === 4 || index === size - 1)));
     const { slides, photos, doors, timers, liveMs } = await page.evaluate('household.figures()');
     const first = noons['day 1'];
     const growth = Math.max(...days.map(([, { heap }]) => heap - first.heap));
