@@ -29,6 +29,12 @@
       .pager * {
         touch-action: pan-y !important;
       }
+      .icon {
+        flex-shrink: 0;
+        stroke-width: 2;
+        stroke-linecap: round;
+        stroke-linejoin: round;
+      }
       * {
         scrollbar-width: thin;
         scrollbar-color: #80786c transparent;

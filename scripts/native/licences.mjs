@@ -5,8 +5,8 @@ import { read, readJson, unmet } from './tools.mjs';
 
 export const NOTICES = 'src/features/about/licences.generated.json';
 
-/** These ship without being in a bundle: one is compiled into the iOS app, and one into the service worker. */
-const UNBUNDLED = ['node_modules/@nozbe/simdjson', 'node_modules/workbox-core'];
+/** These ship without being in a bundle: they go into the iOS app, the service worker and the page. */
+const UNBUNDLED = ['node_modules/@nozbe/simdjson', 'node_modules/workbox-core', 'node_modules/systemjs'];
 const COPYRIGHT = /^\W*(Copyright|©)\s*(\(c\)|©|\d|[A-Z@])(?!.*\[yyyy\]).*$/gm;
 
 /** The files that go into the web build. */

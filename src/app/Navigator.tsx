@@ -1,14 +1,11 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
   StackActions,
-  useIsFocused,
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import type { ParamListBase } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContext, useLayoutEffect, useMemo, useState, type ComponentType, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardContext } from '../ui/activity';
@@ -18,18 +15,13 @@ import { useBackButton } from './backButton';
 import { Rail } from './Rail';
 import type { Place, Router } from './router';
 import { SCREENS, TABS, isTab, type TabName } from './routes';
-
-const Stack = createNativeStackNavigator<ParamListBase>();
-const Tabs = createBottomTabNavigator<ParamListBase>();
+import { Stack } from './Stack';
+import { Tabs } from './Tabs';
 
 const MAIN = 'Tabs';
 const PAGES = (Object.keys(SCREENS) as RouteName[]).filter((route) => !isTab(route));
 const NO_PARAMS = {};
-// Wet glass makes stray swipes, and a slide is time in which a tap does nothing.
-const STACK_OPTIONS = { headerShown: false, gestureEnabled: false, animation: 'none' } as const;
-const TAB_OPTIONS = { headerShown: false };
 const UNTITLED = { enabled: false };
-const noBar = (): null => null;
 
 interface RouteProps {
   route: { name: string; params?: object };
@@ -40,20 +32,10 @@ function Page({ route }: RouteProps): ReactNode {
   return <Screen params={route.params ?? NO_PARAMS} />;
 }
 
-/** A tab that is out of sight is unmounted, so that it does no work. One under an open page keeps its place. */
-function Tab({
-  route,
-  navigation,
-}: RouteProps & { navigation: { getState(): { index: number; routeNames: string[] } } }): ReactNode {
-  useIsFocused();
-  const { index, routeNames } = navigation.getState();
-  return routeNames[index] === route.name && <Page route={route} />;
-}
-
 const TabScreens = (): ReactNode => (
-  <Tabs.Navigator tabBar={noBar} screenOptions={TAB_OPTIONS} backBehavior="none">
+  <Tabs.Navigator>
     {TABS.map((name) => (
-      <Tabs.Screen key={name} name={name} component={Tab} />
+      <Tabs.Screen key={name} name={name} component={Page} />
     ))}
   </Tabs.Navigator>
 );
@@ -99,7 +81,7 @@ export function Navigator({ router, entry }: { router: Router; entry: Place }): 
     const theme = { ...base, colors: { ...base.colors, background: colors.background } };
     return (
       <NavigationContainer ref={navigation} theme={theme} initialState={stateFor(entry)} documentTitle={UNTITLED}>
-        <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        <Stack.Navigator>
           <Stack.Screen name={MAIN} component={TabScreens} />
           {PAGES.map((name) => (
             <Stack.Screen key={name} name={name} component={Page} />
