@@ -12,7 +12,7 @@ const BOOKMARK_MS = 5 * 60_000;
 
 /** Whose turn it is, in the slide show and on Home's panel alike. */
 export class Show {
-  /** Counts slides, up and down without end, as a pager needs. */
+  /** Counts slides, up and down without end. */
   turn = 0;
   /** False until the place is known at which the last run stopped. */
   resumed = false;

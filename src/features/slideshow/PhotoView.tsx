@@ -15,7 +15,7 @@ function useAddress(photo: Photo, small: boolean): string | null {
 
 export interface PhotoViewProps {
   photo: Photo;
-  /** A `small` view shows the thumbnail. A `rough` one is as large as a `full` one, and stands in for it. */
+  /** A `small` view shows the thumbnail. A `rough` one stands in for a `full` one, at the same size. */
   size: 'small' | 'rough' | 'full';
   /** The view's width over its height, if it is fixed. A photo of that shape needs no backdrop. */
   frame?: number;

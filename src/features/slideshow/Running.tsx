@@ -26,23 +26,26 @@ interface PartProps {
   onTap: () => void;
 }
 
-const DIMMING = { night: 'rgba(0,0,0,0.45)', asleep: 'rgba(0,0,0,0.8)' };
+/** At night the photo is dimmed twice and the words once, which leaves them readable. */
+const Veil = ({ share }: { share: number }): ReactNode => (
+  <View style={[StyleSheet.absoluteFill, styles.veil, { backgroundColor: `rgba(0,0,0,${share})` }]} />
+);
 
 /** Apart from the clock's card, so that a new slide does not redraw it. */
 const Photos = observer(function Photos({ corner, onTap }: PartProps): ReactNode {
   const show = useStore(Show);
   const theme = useTheme();
-  // A swipe has already brought its photo in, so the slides start afresh and do not fade from the old one.
-  const [swipes, setSwipes] = useState(0);
+  // The pager's page changes only at a swipe. That has brought its photo in, so the slides start afresh with no fade.
+  const [swiped, setSwiped] = useState(0);
   const shift = (shape: number): { x: number; y: number } => awayFrom(corner, theme, shape);
   const { turn } = show;
 
   function page(at: number): ReactNode {
-    const photo = show.photoAt(at);
+    const photo = show.photoAt(turn + at - swiped);
     return (
       <Press label={say.wake} onPress={onTap} style={styles.fill}>
-        {at === turn ? (
-          <Slides key={swipes} size="full" shift={shift} />
+        {at === swiped ? (
+          <Slides key={swiped} size="full" shift={shift} />
         ) : (
           photo && <PhotoView key={photo.id} photo={photo} size="rough" shift={shift} />
         )}
@@ -50,10 +53,10 @@ const Photos = observer(function Photos({ corner, onTap }: PartProps): ReactNode
     );
   }
   function swipe(to: number): void {
-    setSwipes(swipes + 1);
-    show.turnTo(to);
+    setSwiped(to);
+    show.turnTo(turn + to - swiped);
   }
-  return show.readable.length > 1 ? <Pager page={turn} onChange={swipe} renderPage={page} /> : page(turn);
+  return show.readable.length > 1 ? <Pager page={swiped} onChange={swipe} renderPage={page} /> : page(swiped);
 });
 
 /** In a corner that the card leaves free. */
@@ -109,15 +112,12 @@ export const Running = observer(function Running({ glance, onTap }: ShowProps & 
         ) : (
           <>
             <Photos corner={corner} onTap={onTap} />
+            {theme.night && <Veil share={0.35} />}
             <ClockCard corner={corner}>{glance(false)}</ClockCard>
             {count > 1 && <Arrows corner={corner} />}
           </>
         )}
-        {(asleep || theme.night) && (
-          <View
-            style={[StyleSheet.absoluteFill, styles.veil, { backgroundColor: DIMMING[asleep ? 'asleep' : 'night'] }]}
-          />
-        )}
+        {(asleep || theme.night) && <Veil share={asleep ? 0.8 : 0.2} />}
       </View>
     </ThemeContext>
   );
