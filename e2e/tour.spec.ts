@@ -27,11 +27,14 @@ for (const { themeMode, scale, use24h, axeAt } of [
       photos: await storePhotos(page, 4),
       settings: { themeMode, use24h, idleMinutes: 30 },
     });
+    await walk(page, check);
+    const ringing = button(page.getByRole('alertdialog', { name: 'Time’s up' }), 'Dismiss');
+    for (const left of [3, 2, 1]) {
+      await expect(ringing).toHaveCount(left);
+      await ringing.first().click();
+    }
     await expect(page.getByRole('alertdialog', { name: 'Reminder' })).toBeVisible();
     await check('Reminder');
-    await button(page, 'Dismiss').click();
-    await expect(page.getByRole('alertdialog')).toBeHidden();
-    await walk(page, check);
     expect(faults).toEqual([]);
   });
 }

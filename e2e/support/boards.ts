@@ -38,7 +38,8 @@ export function aBoard({ overfull = false } = {}) {
     ],
   };
   if (overfull) {
-    events.at(-1).reminder = 1440;
+    // Its reminder falls due at 21:00 today.
+    events.push({ ...events.at(-1), id: 'reminded', date: '2027-03-11', reminder: 1440 });
     board.listItems.push(
       ...many(40, (index) => anItem(`${index} ${LONG}`.slice(0, 60), { list: index % 2 ? 'todo' : 'shopping' })),
     );

@@ -9,6 +9,7 @@ export type Step =
   | { type: string; into: string }
   | { pick: 'letter' | 'calendar' | 'contacts' | 'photos' | 'backup'; with: Name }
   | { waitFor: Name }
+  | { shrinkTo: 'phone' }
   | { minutes: number };
 
 /** Each list of steps ends at something to check. The first starts from Home, and the others carry on. */
@@ -26,8 +27,15 @@ export const TOUR: Record<RouteName | 'Home' | 'Overlays', Visit> = {
     [{ pick: 'photos', with: 'Add photos' }, { waitFor: /^Skipped/ }],
     [{ tap: 'checkbox', name: 'Photo 1' }],
   ],
-  Calendar: [[/^Calendar/], [tab('Week')], [/ 10 March 2027/], ['Close', tab('Month')], [/^Delete Great-aunt/]],
-  Upcoming: [[/^Upcoming/]],
+  Calendar: [
+    [/^Calendar/],
+    [tab('Week')],
+    [/ 10 March 2027/],
+    ['Close', tab('Month')],
+    [/^Delete Great-aunt/],
+    ['Cancel', { shrinkTo: 'phone' }, 'Filter by person'],
+  ],
+  Upcoming: [[/^Upcoming/], [{ shrinkTo: 'phone' }, tab('More')]],
   EventEditor: [
     [/^Upcoming/, 'Add event', 'Save'],
     [/^Date:/],
@@ -40,8 +48,8 @@ export const TOUR: Record<RouteName | 'Home' | 'Overlays', Visit> = {
     [/^Date:/],
     ['Cancel', /^Birth year:/, '9', 'Done'],
   ],
-  Lists: [[/^Shopping/], [tab(/^To-Do/)]],
-  ShortcutEditor: [settings('Shortcut keys')],
+  Lists: [[/^Shopping/], ['Show QR code'], ['Close', tab(/^To-Do/)], ['Edit Return books']],
+  ShortcutEditor: [settings('Shortcut keys'), ['Edit Milk']],
   Aisles: [settings('Aisles')],
   Purchases: [settings('Bought before')],
   Chores: [[/^Chores/], [{ tap: 'checkbox', name: 'Make the bed, Ava' }, { waitFor: 'Well done, Ava!' }]],
@@ -55,7 +63,8 @@ export const TOUR: Record<RouteName | 'Home' | 'Overlays', Visit> = {
   DishEditor: [[/^Dinners/, 'Our dishes', /^Edit Fish pie/]],
   Timer: [
     [/^Timer/],
-    [/^Cancel Pasta/, 'Custom timer', 'Start'],
+    ['Pasta: change label'],
+    ['Cancel', /^Cancel Pasta/, 'Custom timer', 'Start'],
     ['Cancel', '15 min', '1 min', { waitFor: /at once/ }],
   ],
   Notes: [[/^Notes/], [/^Delete Grandma/, { waitFor: 'Undo' }]],

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { CONTACTS, SCHOOL } from '../../test/calendarFiles';
-import { button, expect, homeShows } from './board';
+import { SIZES, button, expect, homeShows } from './board';
 import { TOUR } from './tour';
 
 const ROOT = join(__dirname, '../..');
@@ -17,6 +17,7 @@ async function take(page, step) {
   if (step.tap) return page.getByRole(step.tap, { name: step.name, exact: true }).click();
   if (step.type) return page.getByRole('textbox', { name: step.into }).fill(step.type);
   if (step.waitFor) return expect(page.getByText(step.waitFor, { exact: true }).first()).toBeVisible();
+  if (step.shrinkTo) return page.setViewportSize(SIZES[step.shrinkTo]);
   if (step.minutes) return page.clock.fastForward(step.minutes * 60_000);
   if (!step.pick) return button(page, step).click();
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, step.with).click()]);

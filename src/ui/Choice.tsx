@@ -66,7 +66,7 @@ export function Choice<V>({ label, options, value, onChange, tabs, wrap, style }
           role={tabs ? 'tab' : 'radio'}
           on={option === value}
           onPress={() => onChange(option)}
-          style={!wrap && styles.segment}
+          style={!wrap && [styles.segment, !tabs && styles.close]}
           {...shown}
         />
       ))}
@@ -88,6 +88,7 @@ const useStyles = themedStyles(({ colors, dp, gap, half }) => ({
     backgroundColor: colors.raised,
   },
   segment: { flexGrow: 1, flexShrink: 1 },
+  close: { paddingHorizontal: half },
   tab: { borderWidth: 3, borderColor: 'transparent', paddingHorizontal: gap - 3 },
   current: { borderColor: colors.accent, backgroundColor: colors.surface },
   on: { backgroundColor: colors.accent },

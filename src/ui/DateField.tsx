@@ -30,10 +30,13 @@ interface DateFieldProps {
 }
 
 export function DateField({ grow, ...props }: DateFieldProps): ReactNode {
-  const { wording } = useLocale();
-  const shown = props.value ? wording.date(props.value, 'medium') : pickerWords.noDate;
+  const { wording, today } = useLocale();
+  const { value } = props;
+  const shown = value
+    ? wording.date(value, partsOf(value).year === partsOf(today).year ? 'short' : 'medium')
+    : pickerWords.noDate;
   return (
-    <PickerField label={props.label} shown={shown} unset={!props.value} icon={CalendarDays} grow={grow}>
+    <PickerField label={props.label} shown={shown} unset={!value} icon={CalendarDays} grow={grow}>
       {(close) => <DateDialog {...props} onClose={close} />}
     </PickerField>
   );

@@ -60,7 +60,7 @@ function Panel({ title, onClose, actions, wide, hasField, children }: DialogProp
   );
 }
 
-const useStyles = themedStyles(({ colors, dp, gap, half, insets, night, pad, phone, radius, target }) => ({
+const useStyles = themedStyles(({ colors, dp, fonts, gap, half, insets, night, pad, phone, radius, target }) => ({
   scrim: {
     flex: 1,
     alignItems: 'center',
@@ -81,8 +81,8 @@ const useStyles = themedStyles(({ colors, dp, gap, half, insets, night, pad, pho
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  wide: { maxWidth: Math.max(dp(960), target * 14) },
+  wide: { maxWidth: Math.max(fonts.label.fontSize * 44, target * 14) },
   // The inset leaves room for focus rings, which the scroller would clip.
-  body: { flexGrow: 0, flexShrink: 1, margin: -3 },
-  content: { gap, padding: 3 },
+  body: { flexGrow: 0, flexShrink: 1, margin: -4 },
+  content: { gap, padding: 4 },
 }));

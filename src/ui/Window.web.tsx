@@ -7,7 +7,7 @@ const insets = { top: 0, right: 0, bottom: 0, left: 0 };
 const ACTIVITY = ['pointerdown', 'keydown', 'input', 'wheel'];
 
 // Styles cannot say "focused by keyboard". A panel or screen takes the focus only to be read out, and needs no ring.
-const FOCUS_RING = `[tabindex="0"]:focus-visible{outline-style:solid;outline-width:3px;outline-offset:-1px;z-index:1}
+const FOCUS_RING = `[tabindex="0"]:focus-visible{outline-style:solid;outline-width:3px;outline-offset:1px;z-index:1}
 [tabindex="-1"]{outline:none}`;
 
 const measure = (): Viewport => ({

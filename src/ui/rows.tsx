@@ -129,7 +129,7 @@ export function Stepper({ value, min, max, step = 1, format = String, onChange, 
 const useStyles = themedStyles(({ colors, dp, fonts, gap }) => {
   const thumb = Math.max(22, dp(30));
   return {
-    row: { flexDirection: 'row', alignItems: 'center', gap },
+    row: { flexDirection: 'row', alignItems: 'center', gap, borderRadius: dp(8) },
     track: {
       width: thumb * 2 + 12,
       padding: 4,

@@ -14,7 +14,7 @@ export class Agenda {
   constructor(private readonly board: Board) {
     makeObservable<Agenda, 'twoDays'>(this, {
       around: computed,
-      isEmpty: computed,
+      onlyBirthdays: computed,
       upcoming: searched,
       twoDays: searched,
       today: occurrences,
@@ -28,8 +28,8 @@ export class Agenda {
     return { zone: this.board.clock.zone, holidays: this.board.get(Holidays).isHoliday };
   }
 
-  get isEmpty(): boolean {
-    return this.board.records.events.all.length === 0;
+  get onlyBirthdays(): boolean {
+    return this.board.records.events.all.every(({ kind }) => kind === 'birthday');
   }
 
   get upcoming(): Occurrence[] {

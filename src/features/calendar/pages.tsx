@@ -11,7 +11,8 @@ import { useLocale } from '../../ui/locale';
 import { namedByContent } from '../../ui/namedByContent';
 import { Press } from '../../ui/Press';
 import { Text } from '../../ui/Text';
-import { themedStyles, useTheme, type Theme } from '../../ui/theme';
+import { themedStyles, useTheme, type TextSize, type Theme } from '../../ui/theme';
+import { widthOf } from '../../ui/Tile';
 import { DayCell } from './DayCell';
 import { entryOf, keyOf, spoken } from './entry';
 import { Badges } from './marks';
@@ -64,11 +65,19 @@ const EventCard = observer(function EventCard({
   date,
   onOpen,
 }: Pick<PageProps, 'date' | 'onOpen'> & { one: Occurrence }): ReactNode {
-  const { colors, fonts, portrait } = useTheme();
+  const { colors, dp, fonts, portrait, width } = useTheme();
   const styles = useStyles();
   const { title, color, people } = one.event;
   const entry = entryOf(one, date, useLocale().wording, useStore(People).among(people));
-  const badges = <Badges people={entry.people} size={fonts.caption.lineHeight} most={3} />;
+  const lead = entry.age || entry.start;
+  const inside = portrait ? width / 7 - dp(24) : (width - fonts.caption.fontSize * 6.2) / 7 - dp(36);
+  const places = Math.floor((inside - widthOf(lead, fonts.caption.fontSize)) / fonts.caption.lineHeight);
+  const longestWord = (at: TextSize): number =>
+    Math.max(...title.split(/[\s-]/).map((word) => widthOf(word, fonts[at].fontSize)));
+  // A word too long for the column gets smaller, then is cut short rather than split over two lines.
+  const size = portrait || longestWord('label') > inside ? 'caption' : 'label';
+  // One place cannot hold a badge and "+2".
+  const most = places >= Math.min(entry.people.length, 2) ? places : 0;
   return (
     <Press
       label={spoken(entry)}
@@ -78,14 +87,13 @@ const EventCard = observer(function EventCard({
     >
       <View style={styles.cardTop}>
         <Text size="caption" weight="bold" tone={color} lines={1} style={styles.shrink}>
-          {entry.start}
+          {lead}
         </Text>
-        {badges}
+        {most > 0 && <Badges people={entry.people} size={fonts.caption.lineHeight} most={most} />}
       </View>
-      <Text size={portrait ? 'caption' : 'label'} weight="medium" lines={2}>
+      <Text size={size} weight="medium" lines={longestWord(size) > inside ? 1 : 2}>
         {title}
       </Text>
-      {entry.age !== '' && <Text size="caption">{entry.age}</Text>}
     </Press>
   );
 });
@@ -151,9 +159,9 @@ const useStyles = themedStyles(({ colors, dp, portrait, target }) => {
     week: { flexGrow: 1, minHeight: target },
     columns: { flexGrow: 1 },
     column: { flex: 1, gap: seam, padding: seam, borderRadius: dp(16), backgroundColor: colors.surface },
-    card: { paddingHorizontal: dp(portrait ? 6 : 10), paddingVertical: dp(8), borderRadius: dp(12) },
-    cardTop: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
-    shrink: { maxWidth: '100%' },
+    card: { paddingHorizontal: dp(portrait ? 4 : 10), paddingVertical: dp(8), borderRadius: dp(12) },
+    cardTop: { flexDirection: 'row', justifyContent: 'space-between' },
+    shrink: { flexShrink: 1 },
     more: { justifyContent: 'center' },
   };
 });

@@ -128,11 +128,7 @@ export const ChoreSetup = observer(function ChoreSetup(): ReactNode {
     >
       <Columns>
         <Section title={say.title} icon={Star}>
-          {chores.length === 0 && (
-            <Text size="label" tone="muted">
-              {say.firstChore}
-            </Text>
-          )}
+          {chores.length === 0 && <Empty icon={Star} color="gold" title={say.none} hint={say.firstChore} />}
           {chores.map((chore) => (
             <ChoreRow key={chore.id} chore={chore} />
           ))}

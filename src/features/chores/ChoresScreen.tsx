@@ -86,7 +86,7 @@ export const ChoresScreen = observer(function ChoresScreen(): ReactNode {
       title={say.title}
       actions={
         <>
-          {days}
+          {!theme.phone && days}
           <Button
             icon={Pencil}
             iconOnly={theme.phone}
@@ -97,6 +97,7 @@ export const ChoresScreen = observer(function ChoresScreen(): ReactNode {
         </>
       }
     >
+      {theme.phone && <View style={styles.days}>{days}</View>}
       <ScrollView contentContainerStyle={styles.rows} {...scrollProps}>
         {rows.slice(0, drawn).map((row) => (
           <View key={row[0]?.id} style={styles.row}>
@@ -121,6 +122,7 @@ export const ChoresScreen = observer(function ChoresScreen(): ReactNode {
 });
 
 const useStyles = themedStyles(({ dp }) => ({
+  days: { alignItems: 'center' },
   rows: { flexGrow: 1, gap: dp(12) },
   row: { flexGrow: 1, flexDirection: 'row', gap: dp(12) },
 }));

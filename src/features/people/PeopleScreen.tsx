@@ -33,7 +33,7 @@ export const PeopleScreen = observer(function PeopleScreen(): ReactNode {
   return (
     <Screen
       back
-      scroll
+      scroll={all.length > 0}
       title={say.title}
       actions={
         <Button kind="primary" icon={Plus} label={say.add} disabled={full} onPress={() => setEditing(newId())} />

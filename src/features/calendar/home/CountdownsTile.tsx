@@ -21,6 +21,9 @@ import { Tile, TileHint, roomIn, widthOf, type TileSize } from '../../../ui/Tile
 import { ageText, keyOf } from '../entry';
 import { Invitation, invitationHeight } from './Invitation';
 
+/** With no more countdowns than this, there is room to ask for another. */
+const FEW = 2;
+
 interface Row {
   readonly one: Occurrence;
   readonly days: number;
@@ -110,8 +113,13 @@ export const CountdownsTile = observer(function CountdownsTile(size: TileSize): 
           <TileHint icon={Cake} color="pink" title={say.noCountdowns} room={room.height - invitationHeight(theme)} />
         )}
       </Tile>
-      {rows.length === 0 && (
-        <Invitation icon={Plus} label={say.addBirthday} onPress={() => go.to('EventEditor', { kind: 'birthday' })} />
+      {rows.length <= FEW && (
+        <Invitation
+          kind={rows.length === 0 ? 'primary' : 'secondary'}
+          icon={Plus}
+          label={say.addBirthday}
+          onPress={() => go.to('EventEditor', { kind: 'birthday' })}
+        />
       )}
     </>
   );

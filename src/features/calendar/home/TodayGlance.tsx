@@ -10,11 +10,15 @@ import { DayLines, useDayFit } from './DayLines';
 export const TodayGlance = observer(function TodayGlance({ large }: { large: boolean }): ReactNode {
   const { width, height, portrait, fonts, dp, gap, half } = useTheme();
   const timers = useStore(Timers).all.length;
-  // The clock, the timers and tonight's dinner share the panel, and keep their size.
-  const clock = large ? fonts.giant.lineHeight + fonts.hero.lineHeight : fonts.clock.lineHeight + fonts.body.lineHeight;
+  // The clock, the timers and tonight's dinner share the panel, and keep their size. A large clock on a wide
+  // screen stands beside them.
+  const clock = !large ? dp(115) : portrait ? fonts.giant.lineHeight + fonts.hero.lineHeight : 0;
   const counting = timers && Math.max(fonts.timer.lineHeight, timers * (fonts.hero.lineHeight + half)) + dp(40);
-  const left = height - dp(96) - clock - counting - fonts.title.lineHeight - gap * 2;
-  const room = { width: width * (portrait ? 0.7 : 0.38), height: Math.min(left, height * (large ? 0.38 : 0.26)) };
+  const left = height - dp(96) - clock - counting - fonts.title.lineHeight * 2 - gap * 2;
+  const room = {
+    width: width * (portrait ? 0.7 : large ? 0.42 : 0.37),
+    height: Math.min(left, height * (!large ? 0.26 : portrait ? 0.38 : 0.6)),
+  };
   const fit = useDayFit(room);
   if (!large && fit.free && fit.tomorrow.length === 0) return null;
   return (

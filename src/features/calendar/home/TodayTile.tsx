@@ -35,7 +35,9 @@ export const TodayTile = observer(function TodayTile(size: TileSize): ReactNode 
   const go = useGo();
   const room = roomIn(theme, size);
   const fit = useDayFit(room);
-  const invites = useStore(Agenda).isEmpty;
+  const agenda = useStore(Agenda);
+  const bare = fit.free && fit.tomorrow.length + fit.hidden === 0;
+  const invites = bare && agenda.onlyBirthdays;
   return (
     <>
       <Tile
@@ -47,7 +49,7 @@ export const TodayTile = observer(function TodayTile(size: TileSize): ReactNode 
         tone="blue"
         onPress={() => go.to('Calendar', { view: 'today' })}
       >
-        {fit.free && fit.tomorrow.length + fit.hidden === 0 ? (
+        {bare ? (
           <TileHint
             large
             icon={Coffee}

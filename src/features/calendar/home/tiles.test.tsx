@@ -16,6 +16,12 @@ test('check 1: a fresh Home says “No events today”, and invites a birthday a
   expect(control('radio', 'Birthday')).toBeChecked();
 });
 
+test('the invitations outlast the first birthday', async () => {
+  await openApp({ records: { events: [aBirthday('Nana', '1950-03-22')] } });
+  expect(control('button', 'Add a birthday')).toBeOnTheScreen();
+  expect(control('button', 'Import a calendar')).toBeOnTheScreen();
+});
+
 test('a quiet day is large, with who, where and what to bring, and five countdowns', async () => {
   await openApp({ now: '2027-03-10T08:00:00Z', records: aFamily() });
   expect(screen.getByText('Dentist')).toHaveStyle({ fontSize: 44 });
