@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import { aNote } from '../test/records';
 import { expectAccessible, expectTidy } from './support/audit';
 import { SIZES, button, expect, goHome, homeShows, seed, test } from './support/board';
@@ -162,15 +163,17 @@ test('a backup brings photos to an erased board, and undoing a restore brings ba
   }
   await open();
   const empty = await backUp();
-  await seed(page, { photos: await storePhotos(page, 3) });
+  await seed(page, { photos: await storePhotos(page, 5) });
   const full = await backUp();
+  // Large enough for part of it to have waited on disk.
+  expect(statSync(full).size).toBeGreaterThan(2_100_000);
 
   await lose(page, site, ['board', 'photos']);
   await row(page, 'Settings').click();
   await restore(full);
-  await expectPhotos(page, 3);
+  await expectPhotos(page, 5);
   await restore(empty);
   await button(page, 'Undo').click();
   await expect(page.getByText('Undone.')).toBeVisible();
-  await expectPhotos(page, 3);
+  await expectPhotos(page, 5);
 });

@@ -1,8 +1,12 @@
 import { chooseFiles } from './chooser.web';
+import { Spool, removeAbandoned } from './spool.web';
 import type { Files, PickedFile } from './types';
 
 /** Safari reads a download only once its own question has been answered. */
 const DOWNLOAD_MS = 5 * 60_000;
+const IN_MEMORY_BYTES = 2_000_000;
+
+void removeAbandoned();
 
 const picked = (file: File): PickedFile => ({
   name: file.name,
@@ -18,17 +22,29 @@ export const files: Files = {
   },
 
   async save(name, mimeType, produce) {
-    // A Blob's bytes belong to the browser, outside the page's heap.
+    const spool = new Spool();
     const parts: Blob[] = [];
-    await produce(async (chunk) => {
-      const part = new Blob([chunk as Uint8Array<ArrayBuffer>]);
-      // Reading waits until the browser has taken the bytes, and rejects if it had no room for them.
-      await part.slice(-1).arrayBuffer();
-      parts.push(part);
-    });
-    const href = URL.createObjectURL(new Blob(parts, { type: mimeType }));
+    let recent: Blob[] = [];
+    try {
+      await produce(async (chunk) => {
+        const part = new Blob([chunk as Uint8Array<ArrayBuffer>]);
+        // Reading waits until the browser has taken the bytes, and rejects if it had no room for them.
+        await part.slice(-1).arrayBuffer();
+        recent.push(part);
+        if (recent.reduce((sum, { size }) => sum + size, 0) < IN_MEMORY_BYTES) return;
+        parts.push(await spool.keep(new Blob(recent)));
+        recent = [];
+      });
+    } catch (error) {
+      await spool.empty();
+      throw error;
+    }
+    const href = URL.createObjectURL(new Blob([...parts, ...recent], { type: mimeType }));
     Object.assign(document.createElement('a'), { href, download: name }).click();
-    setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_MS);
+    setTimeout(() => {
+      URL.revokeObjectURL(href);
+      void spool.empty();
+    }, DOWNLOAD_MS);
     return 'saved';
   },
 };
