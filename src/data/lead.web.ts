@@ -18,7 +18,6 @@ export function followLead(name: string, listener: (leads: boolean) => void): ()
     held = null;
   }
 
-  /** A browser may also close the connection by itself, and the lock then has to be taken again. */
   async function awaitEnd(lock: string): Promise<void> {
     await deleteDB(lock);
     if (localStorage.getItem(key) === lock) await claim();
@@ -59,11 +58,17 @@ export function followLead(name: string, listener: (leads: boolean) => void): ()
     if (!held) void claim();
   }
 
+  function onShow(event: PageTransitionEvent): void {
+    if (event.persisted) void claim();
+  }
+
   void claim();
+  window.addEventListener('pageshow', onShow);
   window.addEventListener('storage', onStorage);
   document.addEventListener('pointerdown', onTouch, true);
   return () => {
     stopped = true;
+    window.removeEventListener('pageshow', onShow);
     window.removeEventListener('storage', onStorage);
     document.removeEventListener('pointerdown', onTouch, true);
     release();

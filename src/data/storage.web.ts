@@ -99,8 +99,16 @@ export const openStorage: OpenStorage = async (name) => {
       const onStorage = (event: StorageEvent): void => {
         if (event.key === signal) listener();
       };
+      // A page that the Back button returns to has heard nothing meanwhile.
+      const onShow = (event: PageTransitionEvent): void => {
+        if (event.persisted) listener();
+      };
       globalThis.addEventListener?.('storage', onStorage);
-      stopListening = () => globalThis.removeEventListener?.('storage', onStorage);
+      globalThis.addEventListener?.('pageshow', onShow);
+      stopListening = () => {
+        globalThis.removeEventListener?.('storage', onStorage);
+        globalThis.removeEventListener?.('pageshow', onShow);
+      };
     },
     followLead: (listener) => followLead(name, listener),
     close() {
