@@ -14,6 +14,7 @@ import { Lock } from './lock';
 import { countsOf, familyRecords, recordsOf, type Counts } from './reading';
 import { RecentlyDeleted } from './recentlyDeleted';
 import { replaceRecords } from './restore';
+import { SeenTime } from './seenTime';
 import type { Snapshot } from './snapshot';
 
 export interface Offer {
@@ -38,11 +39,15 @@ export class Rescue {
   async takeSnapshot(): Promise<void> {
     const { board } = this;
     const createdAt = board.clock.now();
-    const records = await this.withLastReadable(await familyRecords(board));
-    // The database can be lost at any moment, this one included.
-    if (this.snapshot.boardIsEmpty) return;
+    const { mark } = this.snapshot;
     // The mark goes first: after a kill, a snapshot without one would be offered to a board that has lost nothing.
-    if (!this.snapshot.mark) await board.data.commit((writes) => writes.put('upkeep', markAt(null)));
+    // Writing also shows up a database that a browser has deleted since the last write.
+    const marked = await board.data.commit((writes) => {
+      if (this.snapshot.boardIsEmpty || (mark && !this.snapshot.mark)) return 'lost';
+      return writes.put('upkeep', { ...markAt(mark?.lastBackupAt ?? null), seenMs: board.get(SeenTime).now() });
+    });
+    if (!marked.ok) return;
+    const records = await this.withLastReadable(await familyRecords(board));
     await (await board.capability('snapshots')).write(await snapshotOf(records, createdAt));
     await board.data.commit((writes) => this.snapshot.mark && writes.put('upkeep', markAt(createdAt)));
   }
@@ -101,7 +106,9 @@ export class Rescue {
     await this.change(async () => {
       const copy = await this.lastCopy();
       await (await board.data.repair()).mend((row) => recordIn(copy, row));
-      board.notices.say(say.repaired);
+      const left = board.data.unreadable();
+      if (left > 0) board.notices.warn(say.unreadable(left));
+      else board.notices.say(say.repaired);
     });
   }
 

@@ -1,10 +1,13 @@
 import Sqlite from 'better-sqlite3';
+import 'fake-indexeddb/auto';
+import { deleteDB } from 'idb';
 import { closeSync, openSync, rmSync, writeSync } from 'node:fs';
 import { storedBoard } from '../../../test/arbitraries';
 import { seed, testBoard } from '../../../test/board';
 import { aNote, aRecord, anEvent } from '../../../test/records';
 import { runFor } from '../../../test/runFor';
 import { eraseStorage, isDamage } from '../../data/storage';
+import * as indexedDb from '../../data/storage.web';
 import { DAY_MS, MINUTE_MS } from '../../domain/dates';
 import { Album } from '../slideshow/album';
 import { RecentlyDeleted } from './recentlyDeleted';
@@ -37,8 +40,8 @@ async function watched(context) {
 }
 
 /** A board in use, with its first snapshot taken. */
-async function family() {
-  const home = await watched(await testBoard());
+async function family(options) {
+  const home = await watched(await testBoard(options));
   await seed(home.board, {
     events: [anEvent({})],
     notes: [aNote('Plumber', { id: 'plumber' })],
@@ -111,6 +114,20 @@ test('a lost database is offered its snapshot, which outlasts days, restarts and
   await done(home.board.notices.notice.action.run());
   await home.pass(0);
   expect([texts(home), home.snapshot.asking]).toEqual([['Meanwhile'], true]);
+});
+
+test('a database that a browser deletes under a running board leaves the snapshot as it was', async () => {
+  // Tabs agree on a leader through a browser's events, which Node lacks.
+  const open = async (name) => ({
+    ...(await indexedDb.openStorage(name)),
+    followLead: (tell) => (tell(true), () => {}),
+  });
+  const home = await family({ open });
+  await deleteDB(home.file);
+  await home.pass(DAY_MS);
+  expect([home.kept.length, home.snapshot.asking]).toEqual([1, true]);
+  await done(home.rescue.accept());
+  expect(await storedBoard(home.board)).toEqual(home.before);
 });
 
 test('a snapshot that is declined is not offered again, and waits in Recently deleted with its photos', async () => {

@@ -1,15 +1,32 @@
 import { act } from '@testing-library/react-native';
+import { rmSync } from 'node:fs';
 import { control, maybe, openApp, press, screen, tap, wait } from '../../../test/app';
 import { seed } from '../../../test/board';
 import { aNote } from '../../../test/records';
 import { Notes } from '../../board/notes/notes';
 import { Pin } from '../../board/safety/pin';
+import { Snapshot } from '../../board/safety/snapshot';
 
 const enter = async (pin) => {
   for (const digit of pin) await press(digit);
 };
 const texts = (board) => board.records.notes.all.map((note) => note.text);
 const starting = (name) => new RegExp(`^${name}`);
+
+test('a board that has lost its database offers the daily copy, and Settings keeps an offer that is put off', async () => {
+  const first = await openApp({ records: { notes: [aNote('Plumber')] } });
+  for (let minute = 0; minute < 5; minute++) await wait(50_000);
+  rmSync(first.file);
+  const { board } = await first.restart();
+  await wait(100);
+  expect(screen.getByLabelText('Notes: 1 in the copy, 0 on the board now')).toBeTruthy();
+  act(() => board.get(Snapshot).ask(false));
+  await press('Settings');
+  await press(starting('Repair the board'));
+  await press('Restore the copy');
+  await wait(100);
+  expect([texts(board), maybe('button', starting('Repair the board'))]).toEqual([['Plumber'], null]);
+});
 
 test('a deletion can be undone at once, or brought back after a restart', async () => {
   const note = aNote('Plumber');
