@@ -4,8 +4,8 @@ import { SETTINGS_ID } from '../src/domain/records/settings';
 import { isSpent } from '../src/domain/safety/reversal';
 import { matchKey } from '../src/domain/text';
 
-/** How many cases a property test tries. `npm run stress` raises it. */
-export const RUNS = { numRuns: Number(process.env.STRESS_RUNS ?? 12) };
+/** How many cases a property test tries, and which. `npm run stress` sets both. */
+export const RUNS = { numRuns: Number(process.env.STRESS_RUNS ?? 12), seed: Number(process.env.STRESS_SEED ?? 1) };
 
 const WORDS =
   `all bin birthday blue daily day event evening gold idle morning night paused person red rota running shopping

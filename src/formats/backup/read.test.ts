@@ -124,7 +124,7 @@ test('no splicing gives a different board', async () => {
       const result = await judged(Uint8Array.from(damaged));
       if (typeof result !== 'string') expect(result).toEqual(WHOLE);
     }),
-    { numRuns: RUNS.numRuns * 20 },
+    { ...RUNS, numRuns: RUNS.numRuns * 20 },
   );
 });
 
