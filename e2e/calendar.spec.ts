@@ -1,5 +1,6 @@
 import { aLesson } from '../test/family';
 import { anEvent } from '../test/records';
+import { expectAccessible } from './support/audit';
 import { button, expect, goHome, tab, test } from './support/board';
 
 const radio = (page, name) => page.getByRole('radio', { name, exact: true });
@@ -30,6 +31,7 @@ test('check 1: a fresh Home says “No events today”, and its invitations lead
 }) => {
   await open();
   await expect(page.getByText('No events today')).toBeVisible();
+  await expectAccessible(page);
   for (const [invitation, there] of [
     ['Import a calendar', button(page, 'Choose a file')],
     ['Add a birthday', page.getByRole('radio', { name: 'Birthday', checked: true })],
