@@ -98,7 +98,7 @@ const precompress: Plugin = {
 const own = (path: string): string => join(import.meta.dirname, 'src/app/web', path);
 
 const alias = [
-  { find: /^react-native$/, replacement: 'react-native-web' },
+  { find: /^react-native$/, replacement: own('reactNative.tsx') },
   { find: /^react-native-svg$/, replacement: own('svg.ts') },
   { find: /^\.\.\/createLucideIcon\.mjs$/, replacement: own('lucide.tsx') },
 ];
