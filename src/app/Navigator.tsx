@@ -61,9 +61,11 @@ export function Navigator({ router, entry }: { router: Router; entry: Place }): 
         if (isTab(route)) {
           setTab(route);
           navigation.resetRoot(stateFor({ route, params }));
-        } else if (navigation.getCurrentRoute()?.name !== route) {
-          navigation.dispatch(StackActions.push(route, params));
+          return true;
         }
+        if (navigation.getCurrentRoute()?.name === route) return false;
+        navigation.dispatch(StackActions.push(route, params));
+        return true;
       },
       pop() {
         if (!navigation.canGoBack()) return false;

@@ -13,7 +13,8 @@ export interface Place {
 
 /** The mounted navigator. */
 export interface Stack {
-  open(place: Place): void;
+  /** False when that page is open already. */
+  open(place: Place): boolean;
   /** False when there is nothing to go back to but Home. */
   pop(): boolean;
 }
@@ -25,6 +26,8 @@ export class Router implements Go {
   /** Where the family went from Home; null while they are there. */
   entry: Place | null = null;
   stack: Stack | null = null;
+  /** For each page opened over another: how many unsaved forms lie under it. Going back loses none of those. */
+  private draftsUnder: number[] = [];
 
   constructor(private readonly board: Board) {
     makeObservable<Router, 'enter'>(this, { entry: observableRef, enter: action });
@@ -40,9 +43,10 @@ export class Router implements Go {
   readonly to = <R extends RouteName>(route: R, params?: Routes[R]): void =>
     void this.open({ route, params: params ?? {} });
 
-  readonly back = (): void => this.leaving(this.done);
+  readonly back = (): void => this.leaving(this.done, this.draftsUnder.at(-1));
 
   readonly done = (): void => {
+    this.draftsUnder.pop();
     if (!this.stack?.pop()) this.enter(null);
   };
 
@@ -63,13 +67,18 @@ export class Router implements Go {
       this.board.notices.warn(say.screenNotLoaded);
       return;
     }
-    const show = (): void => (this.entry && this.stack ? this.stack.open(place) : this.enter(place));
-    if (isTab(place.route)) this.leaving(show);
-    else show();
+    if (isTab(place.route)) this.leaving(() => this.show(place));
+    else this.show(place);
   }
 
-  private leaving(leave: () => void): void {
-    if (this.board.presence.drafts === 0) return leave();
+  private show(place: Place): void {
+    const { drafts } = this.board.presence;
+    if (!this.entry || !this.stack) this.enter(place);
+    else if (this.stack.open(place)) this.draftsUnder = isTab(place.route) ? [] : [...this.draftsUnder, drafts];
+  }
+
+  private leaving(leave: () => void, staying = 0): void {
+    if (this.board.presence.drafts <= staying) return leave();
     void this.board.notices
       .confirm({
         title: say.discardTitle,
@@ -83,5 +92,6 @@ export class Router implements Go {
 
   private enter(place: Place | null): void {
     this.entry = place;
+    this.draftsUnder = [];
   }
 }
