@@ -32,7 +32,7 @@ interface DayRowProps {
 export const DayRow = observer(function DayRow({ date, dinner, onPlan, onShop }: DayRowProps): ReactNode {
   const dishes = useStore(Dishes);
   const { today, wording } = useLocale();
-  const { target, phone } = useTheme();
+  const { target, phone, portrait } = useTheme();
   const styles = useStyles();
   const go = useGo();
   const dish = dinner && dishes.named(dinner.name);
@@ -88,7 +88,7 @@ export const DayRow = observer(function DayRow({ date, dinner, onPlan, onShop }:
       )}
       {dinner && !past && ingredients.length === 0 && (
         <Button
-          iconOnly={phone}
+          iconOnly={phone || portrait}
           kind="plain"
           icon={ListPlus}
           label={say.addIngredientsTo(dinner.name)}
@@ -100,12 +100,12 @@ export const DayRow = observer(function DayRow({ date, dinner, onPlan, onShop }:
   );
 });
 
-const useStyles = themedStyles(({ colors, dp, fonts, gap, half, pad, phone, radius, target }) => ({
+const useStyles = themedStyles(({ colors, fonts, gap, half, pad, phone, radius, target }) => ({
   row: {
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: target + dp(16),
+    minHeight: target + 4,
     paddingRight: half,
     borderRadius: radius,
     borderWidth: 2,

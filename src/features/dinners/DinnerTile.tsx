@@ -7,19 +7,16 @@ import { kitchenTileWords as say } from '../../i18n/en/kitchenTiles';
 import { useGo } from '../../ui/navigation';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
-import { Tile, roomIn, type TileSize } from '../../ui/Tile';
+import { Tile, roomIn, widthOf, type TileSize } from '../../ui/Tile';
 
 export const useHasDinnerTile = (): boolean => useStore(Tonight).inUse;
-
-/** The width of an average letter, as a share of the font size. */
-const LETTER = 0.52;
 
 export const DinnerTile = observer(function DinnerTile(size: TileSize): ReactNode {
   const { name } = useStore(Tonight);
   const theme = useTheme();
   const go = useGo();
   const room = roomIn(theme, size);
-  const font = name && name.length * theme.fonts.body.fontSize * LETTER <= room.width ? 'body' : 'label';
+  const font = name && widthOf(name, theme.fonts.body.fontSize) <= room.width ? 'body' : 'label';
   return (
     <Tile
       {...size}

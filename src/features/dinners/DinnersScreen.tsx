@@ -15,7 +15,7 @@ import { useLocale } from '../../ui/locale';
 import { useGo } from '../../ui/navigation';
 import { PeriodSwitch } from '../../ui/PeriodSwitch';
 import { Screen } from '../../ui/Screen';
-import { themedStyles } from '../../ui/theme';
+import { themedStyles, useTheme } from '../../ui/theme';
 import { DayRow } from './DayRow';
 import { PlanDialog } from './PlanDialog';
 import { ShopDialog } from './ShopDialog';
@@ -24,6 +24,7 @@ export const DinnersScreen = observer(function DinnersScreen(): ReactNode {
   const { records } = useBoard();
   const dinners = useStore(Dinners);
   const { today, weekStart } = useLocale();
+  const { portrait, height } = useTheme();
   const styles = useStyles();
   const go = useGo();
   const [offset, setOffset] = useState(0);
@@ -33,20 +34,41 @@ export const DinnersScreen = observer(function DinnersScreen(): ReactNode {
   const week = daysFrom(addDays(startOfWeek(today, weekStart), offset * 7), 7);
   const toCome = week.filter((date) => date >= today);
   const meals = dinners.mealsToShopFor(toCome);
+  // On a low screen the week needs all the height.
+  const short = !portrait && height < 700;
+  const buttons = (
+    <>
+      {dinners.copyable(toCome).length > 0 && (
+        <Button
+          iconOnly={short}
+          icon={Copy}
+          label={say.copyLastWeek}
+          onPress={() => void dinners.copyWeekBefore(toCome)}
+        />
+      )}
+      <Button iconOnly={short} icon={BookOpen} label={say.dishes} onPress={() => go.to('Dishes')} />
+      {meals.length > 0 && (
+        <Button kind="primary" icon={ShoppingCart} label={say.addToShopping} onPress={() => setShopping(meals)} />
+      )}
+    </>
+  );
 
   return (
     <Screen
       title={say.title}
       actions={
-        <PeriodSwitch
-          shown={say.week(offset)}
-          previous={say.previousWeek}
-          next={say.nextWeek}
-          value={offset}
-          min={-WEEKS_AROUND}
-          max={WEEKS_AROUND}
-          onChange={setOffset}
-        />
+        <>
+          {short && buttons}
+          <PeriodSwitch
+            shown={say.week(offset)}
+            previous={say.previousWeek}
+            next={say.nextWeek}
+            value={offset}
+            min={-WEEKS_AROUND}
+            max={WEEKS_AROUND}
+            onChange={setOffset}
+          />
+        </>
       }
     >
       <ScrollView contentContainerStyle={styles.week}>
@@ -54,15 +76,11 @@ export const DinnersScreen = observer(function DinnersScreen(): ReactNode {
           <DayRow key={date} date={date} dinner={records.dinners.get(date)} onPlan={setPlanning} onShop={setShopping} />
         ))}
       </ScrollView>
-      <Row gap="half" wrap style={styles.foot}>
-        {dinners.copyable(toCome).length > 0 && (
-          <Button icon={Copy} label={say.copyLastWeek} onPress={() => void dinners.copyWeekBefore(toCome)} />
-        )}
-        <Button icon={BookOpen} label={say.dishes} onPress={() => go.to('Dishes')} />
-        {meals.length > 0 && (
-          <Button kind="primary" icon={ShoppingCart} label={say.addToShopping} onPress={() => setShopping(meals)} />
-        )}
-      </Row>
+      {!short && (
+        <Row gap="half" wrap style={styles.foot}>
+          {buttons}
+        </Row>
+      )}
       {planning && <PlanDialog date={planning} week={week} onClose={() => setPlanning(null)} />}
       {shopping && <ShopDialog meals={shopping} onClose={() => setShopping(null)} />}
     </Screen>

@@ -1,13 +1,11 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useBoard, useDraft, useStore } from '../../board/context';
 import { Dishes } from '../../board/dinners/dishes';
 import { draftOfDish, type DishDraft, type DishProblem } from '../../domain/dinners/dishes';
 import { newId } from '../../domain/ids';
-import { words } from '../../i18n/en/common';
 import { dinnerWords as say } from '../../i18n/en/dinners';
-import { Card, Row } from '../../ui/Box';
-import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Box';
+import { EditorActions } from '../../ui/EditorActions';
 import { useGo } from '../../ui/navigation';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -46,7 +44,7 @@ export function DishEditor({ params }: { params: { id?: string; name?: string } 
       back
       scroll
       title={dish ? say.editDish : say.addDish}
-      actions={<Button kind="primary" label={words.save} onPress={save} />}
+      actions={<EditorActions onSave={save} deleteLabel={say.deleteDish} onDelete={dish && remove} />}
     >
       <Card>
         <TextField
@@ -70,11 +68,6 @@ export function DishEditor({ params }: { params: { id?: string; name?: string } 
           {say.ingredientsHint}
         </Text>
       </Card>
-      {dish && (
-        <Row>
-          <Button kind="danger" icon={Trash} label={say.deleteDish} onPress={remove} />
-        </Row>
-      )}
     </Screen>
   );
 }

@@ -59,7 +59,7 @@ export const DishesScreen = observer(function DishesScreen(): ReactNode {
       actions={<Button kind="primary" icon={Plus} label={say.addDish} onPress={() => go.to('DishEditor')} />}
     >
       {all.length === 0 ? (
-        <Empty icon={BookOpen} title={say.noDishes} hint={say.noDishesHint} />
+        <Empty icon={BookOpen} color="red" title={say.noDishes} hint={say.noDishesHint} />
       ) : (
         <FlashList
           data={all}

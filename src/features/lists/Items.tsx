@@ -54,7 +54,12 @@ export const Items = observer(function Items({
   return (
     <View style={styles.sheet}>
       {rows.length === 0 ? (
-        <Empty icon={LIST_LOOKS[list].icon} title={say.none[list]} hint={say.hints[list]} />
+        <Empty
+          icon={LIST_LOOKS[list].icon}
+          color={LIST_LOOKS[list].tone}
+          title={say.none[list]}
+          hint={say.hints[list]}
+        />
       ) : (
         <FlashList
           ref={view}

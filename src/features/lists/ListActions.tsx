@@ -21,12 +21,14 @@ export const ListActions = observer(function ListActions({ list }: { list: ListN
   const lists = useStore(Lists);
   const trips = useStore(Trips);
   const contents = useStore(ListContents);
-  const { phone, portrait } = useTheme();
+  const { phone, portrait, fontScale } = useTheme();
   const styles = useStyles();
   const [shown, setShown] = useState<Parcel | null>(null);
   const anyOpen = useComputed(() => contents[list].some((item) => !item.done), [contents, list]);
   const anyDone = useComputed(() => contents[list].some((item) => item.done), [contents, list]);
   const anySent = useComputed(() => trips.sent(list).length > 0, [trips, list]);
+
+  const look = { style: styles.button, iconOnly: phone && fontScale > 1 };
 
   function showCode(): void {
     const parcel = trips.parcel(list);
@@ -43,21 +45,21 @@ export const ListActions = observer(function ListActions({ list }: { list: ListN
         </Row>
       )}
       <Row gap="half" wrap>
-        <SendButton list={list} disabled={!anyOpen} style={styles.button} />
+        <SendButton list={list} disabled={!anyOpen} {...look} />
         <Button
           icon={QrCode}
           label={say.showCode}
           text={phone || (list === 'shopping' && !portrait) ? say.code : say.showCode}
           disabled={!anyOpen}
           onPress={showCode}
-          style={styles.button}
+          {...look}
         />
         <Button
           icon={Eraser}
           label={say.clearDone}
           disabled={!anyDone}
           onPress={() => lists.clearDone(list)}
-          style={styles.button}
+          {...look}
         />
       </Row>
       {shown && <CodeDialog list={list} parcel={shown} onClose={() => setShown(null)} />}

@@ -17,7 +17,7 @@ import { useGo } from '../../ui/navigation';
 import { PersonBadge } from '../../ui/PersonBadge';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
-import { More, Tile, roomIn, rowsThatFit, type TileSize } from '../../ui/Tile';
+import { More, Tile, TileHint, roomIn, rowsThatFit, type TileSize } from '../../ui/Tile';
 
 export const LIST_LOOKS = {
   shopping: { icon: ShoppingCart, tone: 'green' },
@@ -60,10 +60,9 @@ const ListTile = observer(function ListTile({ list, ...size }: TileSize & { list
   const { today } = useLocale();
   const open = useStore(ListContents).open(list);
   const row = { marginBottom: theme.dp(6) };
-  const shown = open.slice(
-    0,
-    rowsThatFit(theme, open.length, roomIn(theme, size).height, theme.fonts.body.lineHeight + row.marginBottom),
-  );
+  const { icon, tone } = LIST_LOOKS[list];
+  const room = roomIn(theme, size).height;
+  const shown = open.slice(0, rowsThatFit(theme, open.length, room, theme.fonts.body.lineHeight + row.marginBottom));
   const hidden = open.length - shown.length;
   const said =
     open.length === 0
@@ -86,16 +85,7 @@ const ListTile = observer(function ListTile({ list, ...size }: TileSize & { list
         <TileLine key={item.id} item={item} style={row} />
       ))}
       <More count={hidden} />
-      {open.length === 0 && (
-        <>
-          <Text size="label" weight="medium">
-            {say.none[list]}
-          </Text>
-          <Text size="caption" tone="muted">
-            {say.invite}
-          </Text>
-        </>
-      )}
+      {open.length === 0 && <TileHint icon={icon} color={tone} title={say.none[list]} hint={say.invite} room={room} />}
     </Tile>
   );
 });

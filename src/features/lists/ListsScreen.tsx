@@ -3,6 +3,7 @@ import type { Outcome } from '../../board/board';
 import { useStore } from '../../board/context';
 import { Lists } from '../../board/lists/lists';
 import type { ListProblem } from '../../domain/lists/items';
+import type { ListName } from '../../domain/records/lists';
 import { listProblem, listWords as say } from '../../i18n/en/lists';
 import { KeyboardContext } from '../../ui/activity';
 import { Column } from '../../ui/Box';
@@ -23,52 +24,65 @@ const TABS = (['shopping', 'todo'] as const).map((value) => ({
   icon: LIST_LOOKS[value].icon,
 }));
 
-export function ListsScreen({ params }: ScreenProps<'Lists'>): ReactNode {
+/** What the last addition came to. It belongs to one list, and is not shown on the other. */
+interface Report {
+  readonly list: ListName;
+  readonly problem?: string | null;
+  readonly latest?: { id: string };
+}
+
+function ListPane({ list }: { list: ListName }): ReactNode {
   const lists = useStore(Lists);
   const { portrait } = useTheme();
   const typing = useContext(KeyboardContext);
-  const [list, setList] = useState(params.list ?? 'shopping');
-  const [problem, setProblem] = useState<string | null>(null);
-  const [latest, setLatest] = useState<{ id: string } | null>(null);
+  const [last, setLast] = useState<Report | null>(null);
+  const { problem = null, latest = null } = last?.list === list ? last : {};
 
-  const report = useCallback(async (adding: Promise<Outcome<ListProblem>>): Promise<boolean> => {
-    const outcome = await adding;
-    setProblem(outcome.ok ? null : listProblem(outcome.problem));
-    if (outcome.ok) setLatest(outcome.changes[0] ?? null);
-    return outcome.ok;
-  }, []);
+  const report = useCallback(
+    async (adding: Promise<Outcome<ListProblem>>): Promise<boolean> => {
+      const outcome = await adding;
+      setLast(outcome.ok ? { list, latest: outcome.changes[0] } : { list, problem: listProblem(outcome.problem) });
+      return outcome.ok;
+    },
+    [list],
+  );
   const addGrocery = useCallback(
     (text: string, quantity?: number) => report(lists.addGrocery(text, quantity)),
     [lists, report],
   );
-  function show(next: typeof list): void {
-    setList(next);
-    setProblem(null);
-    setLatest(null);
-  }
 
   return (
-    <Screen title={say.title} actions={<Choice tabs label={say.title} options={TABS} value={list} onChange={show} />}>
-      <Column grow style={!portrait && { flexDirection: 'row' }}>
-        <Column gap="half" grow style={{ flex: 6 }}>
-          <AddField
-            several
-            label={say.addItem}
-            problem={problem}
-            onType={() => setProblem(null)}
-            onAdd={(text) => report(lists.add(list, text))}
-          >
-            {(typed, send) =>
-              list === 'shopping' && (
-                <Suggestions typed={typed} onPick={(text, quantity) => send(() => addGrocery(text, quantity))} />
-              )
-            }
-          </AddField>
-          <Items key={list} list={list} latest={latest} />
-          {!typing && <ListActions list={list} />}
-        </Column>
-        {list === 'shopping' && !(typing && portrait) && <Keyboard onKey={addGrocery} />}
+    <Column grow style={!portrait && { flexDirection: 'row' }}>
+      <Column gap="half" grow style={{ flex: 6 }}>
+        <AddField
+          several
+          label={say.addItem}
+          problem={problem}
+          onType={() => setLast(null)}
+          onAdd={(text) => report(lists.add(list, text))}
+        >
+          {(typed, send) =>
+            list === 'shopping' && (
+              <Suggestions typed={typed} onPick={(text, quantity) => send(() => addGrocery(text, quantity))} />
+            )
+          }
+        </AddField>
+        <Items key={list} list={list} latest={latest} />
+        {!typing && <ListActions list={list} />}
       </Column>
+      {list === 'shopping' && !(typing && portrait) && <Keyboard onKey={addGrocery} />}
+    </Column>
+  );
+}
+
+export function ListsScreen({ params }: ScreenProps<'Lists'>): ReactNode {
+  const [list, setList] = useState(params.list ?? 'shopping');
+  return (
+    <Screen
+      title={say.title}
+      actions={<Choice tabs label={say.title} options={TABS} value={list} onChange={setList} />}
+    >
+      <ListPane list={list} />
     </Screen>
   );
 }

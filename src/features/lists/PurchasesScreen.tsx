@@ -43,7 +43,7 @@ export const PurchasesScreen = observer(function PurchasesScreen(): ReactNode {
   return (
     <Screen back title={say.purchases}>
       {all.length === 0 ? (
-        <Empty icon={History} title={say.noPurchases} hint={say.noPurchasesHint} />
+        <Empty icon={History} color="green" title={say.noPurchases} hint={say.noPurchasesHint} />
       ) : (
         <FlashList data={all} keyExtractor={idOf} renderItem={draw} />
       )}

@@ -42,7 +42,7 @@ function KeyDialog({ shortcut, onClose }: { shortcut: ShortcutKey; onClose: () =
 export const ShortcutEditor = observer(function ShortcutEditor(): ReactNode {
   const { notices } = useBoard();
   const shortcuts = useStore(Shortcuts);
-  const { width } = useTheme();
+  const { portrait, phone } = useTheme();
   const [editing, setEditing] = useState<ShortcutKey | null>(null);
 
   async function reset(): Promise<void> {
@@ -56,7 +56,7 @@ export const ShortcutEditor = observer(function ShortcutEditor(): ReactNode {
         store={shortcuts}
         things={shortcuts.all}
         show={({ label, icon }) => ({ name: label, ...lookOf(label, icon) })}
-        columns={width < 790 ? 1 : 2}
+        columns={portrait || phone ? 1 : 2}
         words={{ field: say.newKey, what: 'a label', added: say.keyAdded }}
         onEdit={setEditing}
         onDelete={(key) => shortcuts.remove(key)}
