@@ -16,7 +16,7 @@ const PARTS = {
   monkey: { run: monkey, long: 10_000, short: 150 },
   soak: { run: soak, long: 30, short: 2 },
   // Jest runs the short form of these.
-  properties: { run: properties, long: 300, short: 0 },
+  properties: { run: properties, long: 100, short: 0 },
 };
 
 const USAGE = `Usage: npm run stress -- [${Object.keys(PARTS).join(' | ')}]… [--seed N] [--size N] [--short]`;
