@@ -76,9 +76,10 @@ export async function soak({ size, seed, short, folder, site }): Promise<void> {
         `${doors} door openings, ${timers} timers. The heap rose by at most ${Math.round(growth / 1000)} kB.`,
     );
     assert.equal(photos, plan.photos, 'Not every photo had its turn');
-    assert(growth <= MEGABYTE, 'The heap grew by more than 1 MB');
-    for (const [day, { heap: _, ...held }] of days)
-      for (const name in held) assert(held[name] <= first[name], `More ${name} on ${day} than on day 1`);
+    const grown = Object.keys(first).filter((name) =>
+      days.some(([, held]) => held[name] - first[name] > (name === 'heap' ? MEGABYTE : 0)),
+    );
+    assert(grown.length === 0, `Grown since day 1: ${grown.join(', ')}`);
   } finally {
     await context.close();
   }
