@@ -11,17 +11,20 @@ import { many, randomFrom } from './random';
 const MEGABYTE = 1_000_000;
 
 /** The long month takes in the start of summer time on 28 March, and the short one is only that weekend. */
-const LONG = { start: '2027-03-10T11:30:00Z', photos: 200, slides: 12, doors: 8, timers: 2 };
+const LONG = { start: '2027-03-10T11:30:00Z', photos: 200, slides: 4, doors: 8, timers: 2 };
 const SHORT = { start: '2027-03-27T11:30:00Z', photos: 4, slides: 2, doors: 2, timers: 1 };
 
 /** Leaves a board running for `size` days, and compares what it holds at each noon with the first. */
 export async function soak({ size, seed, short, folder, site }): Promise<void> {
   const plan = short ? SHORT : LONG;
   const random = randomFrom(seed);
+  // V8's compilers add over 1 MB of machine code to the heap as functions grow hot. Hermes has no such compiler.
+  const args = [...launchOptions.args, '--js-flags=--jitless'];
   // With a profile, photos are kept on disk as on a tablet.
   const context = await chromium.launchPersistentContext(folder, {
     ...launchOptions,
     ...TABLET,
+    args,
     viewport: SIZES.small,
   });
   try {

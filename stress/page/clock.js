@@ -32,8 +32,12 @@
     promise.then(finish, finish);
     return promise;
   }
+  /** Leaves no listener behind, since the page's listeners are counted. */
   const ending = (target, ...events) =>
-    new Promise((ended) => events.forEach((event) => target.addEventListener(event, ended, { once: true })));
+    new Promise((ended) => {
+      const end = () => ended(events.forEach((event) => target.removeEventListener(event, end)));
+      events.forEach((event) => target.addEventListener(event, end));
+    });
 
   function watch(prototype, method, endOf = (promise) => promise) {
     const original = prototype[method];

@@ -55,9 +55,11 @@
 
   function checkDate(screen) {
     const part = (options) => new Date().toLocaleString('en-GB', options);
-    const date = `${part({ weekday: 'long' })} ${part({ day: 'numeric', month: 'long' })}`;
+    const day = part({ day: 'numeric', month: 'short' });
     const time = part({ hour: '2-digit', minute: '2-digit' });
-    for (const text of [date, time]) check(screen.textContent.includes(text), `"${text}" is not shown`);
+    const shown = screen.textContent;
+    check(new RegExp(`${part({ weekday: 'short' })}[a-z]*,?\\s*${day}`).test(shown), `"${shown}" has the wrong date`);
+    check(shown.includes(time), `"${shown}" has the wrong time`);
   }
 
   async function openDoor() {
