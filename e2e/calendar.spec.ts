@@ -70,7 +70,7 @@ test('check 7: an event deleted in Month loses its dot, and leaves Home and Upco
   await open({ events: [anEvent({ date: '2027-03-12' })] });
   await openMonth(page);
   const marks = () => day(page, '12 March').locator('div > div').count();
-  expect(await marks()).toBeGreaterThan(0);
+  await expect.poll(marks).toBeGreaterThan(0);
   await day(page, '12 March', '1 event').click();
   await button(page, 'Delete Dentist').click();
   await button(page, 'Delete').click();

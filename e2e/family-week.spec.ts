@@ -103,7 +103,7 @@ test('one family’s week: plan dinners, shop from the code, take turns and skip
     await test.step(`${day} March`, async () => {
       await wakeOn(day);
       await expect(button(page, `Dinners. Tonight: ${dinner}`)).toBeVisible();
-      await press(page, /^Chores\. \w+: 0 of/);
+      await press(page, /^Chores \w+: 0 of/);
       const duties = [`Feed the cat, ${cat}`, ...(bags ? [`Pack school bag, ${bags}`] : [])];
       await expect(page.getByRole('checkbox', { checked: false })).toHaveCount(duties.length);
       for (const duty of duties) await checkbox(page, duty).click();

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import axe from 'axe-core';
 
-/** Runs in the page. Names controls that are too small or off the screen, and text that is cut. */
+/** Runs in the page. Names controls that are too small or off the screen, and text that is cut or split. */
 function findLayoutFaults() {
   const least = Math.min(innerWidth, innerHeight) < 520 ? 48 : 64;
   const faults = [];
@@ -34,6 +34,17 @@ function findLayoutFaults() {
       }
     }
   }
+
+  for (const text of [...document.querySelectorAll('[dir=auto]')].filter(shown)) {
+    if (text.firstChild?.nodeType !== Node.TEXT_NODE) continue;
+    for (const { 0: word, index } of text.firstChild.data.matchAll(/\b[A-Za-z]{2,8}\b/g)) {
+      const range = document.createRange();
+      range.setStart(text.firstChild, index);
+      range.setEnd(text.firstChild, index + word.length);
+      const [first, ...others] = range.getClientRects();
+      if (others.some(({ top }) => top > first.top + 2)) faults.push(`split word: ${word}`);
+    }
+  }
   return faults;
 }
 
@@ -41,7 +52,7 @@ function findLayoutFaults() {
 export async function layoutFaults(page) {
   for (let tries = 1; ; tries++) {
     const faults = await page.evaluate(findLayoutFaults);
-    if (faults.length === 0 || tries === 10) return faults;
+    if (faults.length === 0 || tries === 10) return [...new Set(faults)];
     await page.waitForTimeout(200);
   }
 }

@@ -1,4 +1,7 @@
-import { useDeferredValue, type ComponentType, type ReactNode } from 'react';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CookingPot from 'lucide-react-native/icons/cooking-pot';
+import Tablet from 'lucide-react-native/icons/tablet';
+import { type ComponentType, type ReactNode } from 'react';
 import { AboutSettings } from '../features/about';
 import { DateTimeSettings, ThemeSettings } from '../features/appearance';
 import { ChoresSettings } from '../features/chores';
@@ -13,13 +16,8 @@ import { SoundSettings } from '../features/timers';
 import { settingsWords as say } from '../i18n/en/settings';
 import { Section } from '../ui/rows';
 import { Columns, Screen } from '../ui/Screen';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import CookingPot from 'lucide-react-native/icons/cooking-pot';
-import Tablet from 'lucide-react-native/icons/tablet';
 
 function SettingsScreen(): ReactNode {
-  // What starts below the fold is drawn a frame later.
-  const whole = useDeferredValue(true, false);
   return (
     <Screen title={say.title} scroll>
       <Columns>
@@ -29,25 +27,21 @@ function SettingsScreen(): ReactNode {
             <ExchangeSettings />
           </Section>
           <SlideShowSettings />
-          {whole && <DoorSettings />}
-          {whole && (
-            <Section title={say.kitchen} icon={CookingPot}>
-              <ListsSettings />
-              <ChoresSettings />
-              <DinnersSettings />
-            </Section>
-          )}
+          <DoorSettings />
+          <Section title={say.kitchen} icon={CookingPot}>
+            <ListsSettings />
+            <ChoresSettings />
+            <DinnersSettings />
+          </Section>
         </>
         <>
           <ThemeSettings />
           <DateTimeSettings />
-          {whole && <SafetySettings />}
-          {whole && (
-            <Section title={say.tablet} icon={Tablet}>
-              <SoundSettings />
-              <AboutSettings />
-            </Section>
-          )}
+          <SafetySettings />
+          <Section title={say.tablet} icon={Tablet}>
+            <SoundSettings />
+            <AboutSettings />
+          </Section>
         </>
       </Columns>
     </Screen>

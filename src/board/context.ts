@@ -19,7 +19,7 @@ export function useDraft(unsaved: boolean): void {
 }
 
 /** For an observer that should redraw only when this one value changes, and not whenever its sources do. */
-export function useComputed<T>(derive: () => T, dependencies: DependencyList): T {
+export function useComputed<T>(derive: () => T, dependencies: DependencyList, equals?: (a: T, b: T) => boolean): T {
   // eslint-disable-next-line react-hooks/exhaustive-deps -- The caller lists them.
-  return useMemo(() => computed(derive), dependencies).get();
+  return useMemo(() => computed(derive, { equals }), dependencies).get();
 }

@@ -1,6 +1,6 @@
 import { observable, runInAction } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { createContext, useContext, useId, useLayoutEffect, useState, type ReactNode } from 'react';
+import { createContext, useContext, useDeferredValue, useId, useLayoutEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { coveredProps } from './platformProps';
 
@@ -53,9 +53,11 @@ interface HostProps {
 const Stacked = observer(function Stacked({ screens }: Pick<HostProps, 'screens'>): ReactNode {
   const stack = useLayers();
   const top = stack.top()?.[0];
+  // Putting a whole screen out of reach restyles all of it, so that follows the layer's first frame.
+  const covered = useDeferredValue(top !== undefined) && top !== undefined;
   return (
     <>
-      <View style={styles.fill} {...coveredProps(top !== undefined)}>
+      <View style={styles.fill} {...coveredProps(covered)}>
         {screens}
       </View>
       {[...stack.layers].map(([id, { level, onBack, children }]) => (

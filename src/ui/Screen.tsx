@@ -5,6 +5,7 @@ import { words } from '../i18n/en/common';
 import { Column, Row } from './Box';
 import { Button } from './Button';
 import { useArrivalFocus } from './focus';
+import { Later } from './Later';
 import { useGo } from './navigation';
 import { headingProps, scrollProps } from './platformProps';
 import { Text } from './Text';
@@ -26,6 +27,8 @@ export function Screen({ title, back, actions, scroll, children }: ScreenProps):
   const go = useGo();
   const screen = useRef<View>(null);
   useArrivalFocus(screen);
+  // A tab answers the tap with its title first. A page cannot wait: Safari shows a keyboard only during the tap.
+  const content = back ? children : <Later>{children}</Later>;
   return (
     <View ref={screen} tabIndex={-1} onAccessibilityEscape={go.back} style={styles.screen}>
       <Row wrap gap="half" style={styles.header}>
@@ -39,11 +42,11 @@ export function Screen({ title, back, actions, scroll, children }: ScreenProps):
       </Row>
       {scroll ? (
         <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled" {...scrollProps}>
-          {children}
+          {content}
         </ScrollView>
       ) : (
         <Column grow style={styles.content}>
-          {children}
+          {content}
         </Column>
       )}
     </View>

@@ -1,8 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeProps } from 'react-native';
-import type { ColorKey } from '../domain/colors';
+import { Text as NativeText, type TextProps as NativeProps, type TextStyle } from 'react-native';
+import { COLORS, type ColorKey } from '../domain/colors';
 import { announce } from './platformProps';
-import { themedStyles, useTheme, type TextSize, type Theme } from './theme';
+import { themedStyles, type TextSize, type Theme } from './theme';
 
 export type Tone = 'text' | 'muted' | 'accent' | 'danger' | 'onSolid' | ColorKey;
 
@@ -30,22 +30,13 @@ export function Text({
   style,
   ...rest
 }: TextProps): ReactNode {
-  const theme = useTheme();
   const styles = useStyles();
   return (
     <NativeText
       // The theme's sizes already follow the system's.
       allowFontScaling={false}
       numberOfLines={lines}
-      style={[
-        styles.base,
-        styles[size],
-        styles[weight],
-        { color: toneColor(theme, tone) },
-        center && styles.center,
-        grow && styles.grow,
-        style,
-      ]}
+      style={[styles[size], styles[weight], styles[tone], center && styles.center, grow && styles.grow, style]}
       {...rest}
     />
   );
@@ -61,13 +52,17 @@ export function Problem({ children }: { children: string | null | undefined }): 
   ) : null;
 }
 
-const useStyles = themedStyles(({ fonts }) => ({
-  ...fonts,
-  // Right-to-left text keeps its own order but lines up with its neighbours.
-  base: { fontVariant: ['tabular-nums' as const], includeFontPadding: false, textAlign: 'left' as const },
-  regular: { fontWeight: '400' as const },
-  medium: { fontWeight: '500' as const },
-  bold: { fontWeight: '700' as const },
+const TONES: readonly Tone[] = ['text', 'muted', 'accent', 'danger', 'onSolid', ...COLORS];
+
+// Right-to-left text keeps its own order but lines up with its neighbours.
+const BASE: TextStyle = { fontVariant: ['tabular-nums'], includeFontPadding: false, textAlign: 'left' };
+
+const useStyles = themedStyles((theme) => ({
+  ...theme.fonts,
+  ...(Object.fromEntries(TONES.map((tone) => [tone, { color: toneColor(theme, tone) }])) as Record<Tone, TextStyle>),
+  regular: { ...BASE, fontWeight: '400' as const },
+  medium: { ...BASE, fontWeight: '500' as const },
+  bold: { ...BASE, fontWeight: '700' as const },
   center: { textAlign: 'center' as const },
   grow: { flex: 1 },
 }));

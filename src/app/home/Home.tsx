@@ -12,6 +12,7 @@ import { PhotoTile } from '../../features/slideshow';
 import { TimerTile } from '../../features/timers';
 import { shellWords as say } from '../../i18n/en/shell';
 import { Card } from '../../ui/Box';
+import { Later } from '../../ui/Later';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import type { TileSize } from '../../ui/Tile';
@@ -36,6 +37,9 @@ const TILES: Record<TileName, ComponentType<TileSize>> = {
   chores: ChoresTile,
   dinner: DinnerTile,
 };
+
+/** What the family looks for gets the first frame to itself. */
+const FIRST: ReadonlySet<TileName> = new Set(['clock', 'today']);
 
 /** Against burn-in, everything moves a little each hour. */
 const Drifting = observer(function Drifting({ height, children }: { height: number; children: ReactNode }): ReactNode {
@@ -67,10 +71,11 @@ export const Home = observer(function Home(): ReactNode {
       <Drifting height={height}>
         {[...frames].map(([name, frame]) => {
           const Tile = TILES[name];
+          const tile = <Tile width={frame.width} height={frame.height} />;
           return (
             <View key={name} style={{ position: 'absolute', ...frame }}>
               <Contained instead={crashed}>
-                <Tile width={frame.width} height={frame.height} />
+                {FIRST.has(name) ? tile : <Later meanwhile={<Card grow />}>{tile}</Later>}
               </Contained>
             </View>
           );

@@ -9,10 +9,13 @@ const occurrences = computed({ equals: sameOccurrences });
 /** What takes a search of the whole calendar is kept from one screen to the next. */
 const searched = computed({ equals: sameOccurrences, keepAlive: true });
 
+const SPANS_KEPT = 8;
+
 /** Reads the calendar. Each answer keeps its identity until it changes, so a minute passing redraws nothing. */
 export class Agenda {
   constructor(private readonly board: Board) {
-    makeObservable<Agenda, 'twoDays'>(this, {
+    makeObservable<Agenda, 'twoDays' | 'spans'>(this, {
+      spans: computed({ keepAlive: true }),
       around: computed,
       onlyBirthdays: computed,
       upcoming: searched,
@@ -42,7 +45,20 @@ export class Agenda {
   }
 
   between(from: CivilDate, to: CivilDate): Occurrence[] {
-    return occurrencesBetween(this.board.records.events.all, from, to, this.around);
+    return this.spans(from, to);
+  }
+
+  /** Remembers its last few answers until the calendar changes, so that a page can be worked out before it is turned to. */
+  private get spans(): (from: CivilDate, to: CivilDate) => Occurrence[] {
+    const [events, around] = [this.board.records.events.all, this.around];
+    const answers = new Map<string, Occurrence[]>();
+    return (from, to) => {
+      const answer = answers.get(from + to) ?? occurrencesBetween(events, from, to, around);
+      answers.delete(from + to);
+      answers.set(from + to, answer);
+      for (const key of answers.keys()) if (answers.size > SPANS_KEPT) answers.delete(key);
+      return answer;
+    };
   }
 
   get today(): Occurrence[] {

@@ -16,6 +16,7 @@ import { Column, Row } from '../../ui/Box';
 import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/Choice';
 import { Dialog } from '../../ui/Dialog';
+import { Later } from '../../ui/Later';
 import { LiveText } from '../../ui/LiveText';
 import { useLocale } from '../../ui/locale';
 import { useGo, type ScreenProps } from '../../ui/navigation';
@@ -147,7 +148,9 @@ export const CalendarScreen = observer(function CalendarScreen({ params }: Scree
       ) : (
         <View style={styles.split}>
           <View style={narrow ? styles[view] : styles.grid}>
-            <Pager key={view} page={page} onChange={turnTo} renderPage={renderPage} />
+            <Later key={view}>
+              <Pager page={page} onChange={turnTo} renderPage={renderPage} />
+            </Later>
           </View>
           {!listsInDialog && <DayPanel {...list} />}
         </View>

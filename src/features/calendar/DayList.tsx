@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react-lite';
@@ -16,13 +15,13 @@ import { words } from '../../i18n/en/common';
 import { Column, Row } from '../../ui/Box';
 import { Button } from '../../ui/Button';
 import { Empty } from '../../ui/Empty';
+import { List, byPlace } from '../../ui/List';
 import { useLocale } from '../../ui/locale';
 import { namedByContent } from '../../ui/namedByContent';
 import { Press } from '../../ui/Press';
 import { Text } from '../../ui/Text';
 import { themedStyles, useTheme } from '../../ui/theme';
 import { entryOf, keyOf, spoken } from './entry';
-import { IN_ORDER } from './listProps';
 import { Badges, Mark, unmarked } from './marks';
 import { SwipeRow } from './SwipeRow';
 import { useDeleteEvent } from './useDeleteEvent';
@@ -116,7 +115,7 @@ export function DayList({ day, occurrences, large, filtered, onOpen }: DayListPr
   return (
     <Column grow>
       {occurrences.length > 0 ? (
-        <FlashList data={occurrences} renderItem={renderRow} {...IN_ORDER} drawDistance={80} />
+        <List data={occurrences} renderItem={renderRow} keyExtractor={byPlace} />
       ) : large ? (
         <Empty icon={Coffee} color="orange" title={nothing} hint={say.nothingHint} />
       ) : (

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Cake from 'lucide-react-native/icons/cake';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Pin from 'lucide-react-native/icons/pin';
@@ -17,6 +16,7 @@ import { Column, Row } from '../../ui/Box';
 import { Button } from '../../ui/Button';
 import { Empty } from '../../ui/Empty';
 import { Icon } from '../../ui/Icon';
+import { List, byPlace } from '../../ui/List';
 import { useLocale } from '../../ui/locale';
 import { namedByContent } from '../../ui/namedByContent';
 import { useGo } from '../../ui/navigation';
@@ -25,7 +25,6 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { themedStyles, useTheme } from '../../ui/theme';
 import { entryOf } from './entry';
-import { IN_ORDER } from './listProps';
 import { Badges, Mark, unmarked } from './marks';
 
 const UpcomingRow = observer(function UpcomingRow({ one }: { one: Occurrence }): ReactNode {
@@ -77,28 +76,28 @@ const UpcomingRow = observer(function UpcomingRow({ one }: { one: Occurrence }):
 
 const renderRow = ({ item }: { item: Occurrence }): ReactElement => <UpcomingRow one={item} />;
 
-export const UpcomingScreen = observer(function UpcomingScreen(): ReactNode {
+const Rows = observer(function Rows(): ReactNode {
   const { upcoming } = useStore(Agenda);
+  const go = useGo();
+  if (upcoming.length > 0) return <List data={upcoming} renderItem={renderRow} keyExtractor={byPlace} />;
+  return (
+    <Empty icon={Hourglass} color="purple" title={say.nothingUpcoming} hint={say.upcomingHint}>
+      <Button icon={Cake} label={agendaWords.addBirthday} onPress={() => go.to('EventEditor', { kind: 'birthday' })} />
+    </Empty>
+  );
+});
+
+export function UpcomingScreen(): ReactNode {
   const go = useGo();
   return (
     <Screen
       title={agendaWords.upcoming}
       actions={<Button kind="primary" icon={Plus} label={say.addEvent} onPress={() => go.to('EventEditor')} />}
     >
-      {upcoming.length > 0 ? (
-        <FlashList data={upcoming} renderItem={renderRow} {...IN_ORDER} drawDistance={120} />
-      ) : (
-        <Empty icon={Hourglass} color="purple" title={say.nothingUpcoming} hint={say.upcomingHint}>
-          <Button
-            icon={Cake}
-            label={agendaWords.addBirthday}
-            onPress={() => go.to('EventEditor', { kind: 'birthday' })}
-          />
-        </Empty>
-      )}
+      <Rows />
     </Screen>
   );
-});
+}
 
 const useStyles = themedStyles(({ colors, dp, gap, half }) => ({
   row: {

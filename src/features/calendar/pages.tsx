@@ -1,10 +1,11 @@
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { Agenda } from '../../board/calendar/agenda';
 import { useStore } from '../../board/context';
 import { People } from '../../board/people/people';
 import type { Occurrence } from '../../domain/calendar/occurrences';
-import { monthGrid, startOfMonth, startOfWeek, weekdayOf, type CivilDate } from '../../domain/dates';
+import { addMonths, monthGrid, startOfMonth, startOfWeek, weekdayOf, type CivilDate } from '../../domain/dates';
 import { calendarWords as say } from '../../i18n/en/calendar';
 import { words } from '../../i18n/en/common';
 import { useLocale } from '../../ui/locale';
@@ -27,11 +28,21 @@ interface PageProps {
   onOpen: (one: Occurrence) => void;
 }
 
+/** Once a month has been drawn, the next is worked out. */
+const LOOK_AHEAD_MS = 250;
+
 export const MonthPage = observer(function MonthPage({ date, chosen, people, onPick }: PageProps): ReactNode {
   const { wording, weekStart } = useLocale();
   const styles = useStyles();
   const grid = monthGrid(date, weekStart);
   const days = useDays(grid[0] ?? date, grid.length, people);
+  const agenda = useStore(Agenda);
+  const month = startOfMonth(date);
+  useEffect(() => {
+    const next = monthGrid(addMonths(month, 1), weekStart);
+    const timeout = setTimeout(() => agenda.between(next[0] ?? month, next.at(-1) ?? month), LOOK_AHEAD_MS);
+    return () => clearTimeout(timeout);
+  }, [agenda, month, weekStart]);
   const weeks = Array.from({ length: days.length / 7 }, (_, week) => days.slice(week * 7, week * 7 + 7));
   return (
     <ScrollView contentContainerStyle={styles.month}>
@@ -50,7 +61,7 @@ export const MonthPage = observer(function MonthPage({ date, chosen, people, onP
               dots
               day={day}
               chosen={day.date === chosen}
-              outside={startOfMonth(day.date) !== startOfMonth(date)}
+              outside={startOfMonth(day.date) !== month}
               onPress={onPick}
             />
           ))}

@@ -2,7 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Star from 'lucide-react-native/icons/star';
 import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Chores } from '../../board/chores/chores';
 import { Rota } from '../../board/chores/rota';
@@ -55,8 +55,6 @@ export const ChoresScreen = observer(function ChoresScreen(): ReactNode {
   const date = addDays(today, offset);
   const day = useMemo(() => computed(() => rota.dutiesOn(date)), [rota, date]);
   const people = chores.takingPart;
-  // Rows below the fold follow the first frame.
-  const drawn = useDeferredValue(Infinity, theme.portrait ? 2 : 1);
 
   if (people.length === 0) {
     return (
@@ -99,7 +97,7 @@ export const ChoresScreen = observer(function ChoresScreen(): ReactNode {
     >
       {theme.phone && <View style={styles.days}>{days}</View>}
       <ScrollView contentContainerStyle={styles.rows} {...scrollProps}>
-        {rows.slice(0, drawn).map((row) => (
+        {rows.map((row) => (
           <View key={row[0]?.id} style={styles.row}>
             {row.map((person) => (
               <PersonColumn key={person.id} person={person} date={date} day={day} fit={fit} onCelebrate={setWinner} />

@@ -1,12 +1,12 @@
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import Star from 'lucide-react-native/icons/star';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
-import { compareStructural, computed } from 'mobx';
+import { compareStructural } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useCallback, useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Chores } from '../../board/chores/chores';
-import { useBoard, useStore } from '../../board/context';
+import { useBoard, useComputed, useStore } from '../../board/context';
 import type { Duty } from '../../domain/chores/duties';
 import { addDays, type CivilDate } from '../../domain/dates';
 import type { Person } from '../../domain/records/people';
@@ -21,8 +21,6 @@ import { themedStyles, useTheme } from '../../ui/theme';
 import { Bounce } from './Bounce';
 import { DutyCard, type Fit } from './DutyCard';
 import { RewardTrack } from './RewardTrack';
-
-const FIRST_CARDS = 6;
 
 interface PersonColumnProps {
   person: Person;
@@ -41,18 +39,15 @@ export const PersonColumn = observer(function PersonColumn(props: PersonColumnPr
   const { colors, dp, target } = useTheme();
   const styles = useStyles();
   // Compared by value, so that one person's tick leaves the other columns alone.
-  const { duties, stars, lastWeek } = useMemo(
-    () =>
-      computed(
-        () => ({
-          duties: day.get().filter(({ personId }) => personId === person.id),
-          stars: chores.starsInWeekOf(date, person.id),
-          lastWeek: chores.starsInWeekOf(addDays(date, -7), person.id),
-        }),
-        { equals: compareStructural },
-      ),
+  const { duties, stars, lastWeek } = useComputed(
+    () => ({
+      duties: day.get().filter(({ personId }) => personId === person.id),
+      stars: chores.starsInWeekOf(date, person.id),
+      lastWeek: chores.starsInWeekOf(addDays(date, -7), person.id),
+    }),
     [chores, date, day, person.id],
-  ).get();
+    compareStructural,
+  );
 
   const tick = useCallback(
     async (choreId: string, who: Person, done: boolean): Promise<boolean> => {
@@ -65,8 +60,6 @@ export const PersonColumn = observer(function PersonColumn(props: PersonColumnPr
     [chores, date, notices, onCelebrate],
   );
 
-  // Cards below the fold follow the first frame.
-  const drawn = useDeferredValue(Infinity, FIRST_CARDS);
   const reward = records.rewards.get(person.id);
   const done = duties.filter((duty) => duty.done).length;
   const allDone = done > 0 && done === duties.length;
@@ -103,7 +96,7 @@ export const PersonColumn = observer(function PersonColumn(props: PersonColumnPr
           </Text>
         </Row>
       )}
-      {duties.slice(0, drawn).map(({ personId, ...duty }) => (
+      {duties.map(({ personId, ...duty }) => (
         <DutyCard key={`${date} ${duty.choreId}`} {...duty} person={person} fit={fit} onTick={tick} />
       ))}
       <View style={styles.rest}>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
@@ -14,6 +13,7 @@ import { Button } from '../../ui/Button';
 import { Empty } from '../../ui/Empty';
 import { Icon } from '../../ui/Icon';
 import { IconDisc } from '../../ui/IconDisc';
+import { List } from '../../ui/List';
 import { useGo } from '../../ui/navigation';
 import { Press } from '../../ui/Press';
 import { Screen } from '../../ui/Screen';
@@ -46,8 +46,6 @@ const DishRow = memo(function DishRow({ dish }: { dish: Dish }): ReactNode {
 });
 
 const renderDish = ({ item }: { item: Dish }): React.JSX.Element => <DishRow dish={item} />;
-const idOf = ({ id }: Dish): string => id;
-const FREE_TO_MOVE = { disabled: true };
 
 export const DishesScreen = observer(function DishesScreen(): ReactNode {
   const { all } = useStore(Dishes);
@@ -61,12 +59,7 @@ export const DishesScreen = observer(function DishesScreen(): ReactNode {
       {all.length === 0 ? (
         <Empty icon={BookOpen} color="red" title={say.noDishes} hint={say.noDishesHint} />
       ) : (
-        <FlashList
-          data={all}
-          renderItem={renderDish}
-          keyExtractor={idOf}
-          maintainVisibleContentPosition={FREE_TO_MOVE}
-        />
+        <List data={all} renderItem={renderDish} />
       )}
     </Screen>
   );

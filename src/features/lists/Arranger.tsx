@@ -16,6 +16,7 @@ import { Button } from '../../ui/Button';
 import { Grid } from '../../ui/Grid';
 import { Icon } from '../../ui/Icon';
 import type { Look } from '../../ui/IconDisc';
+import { Later } from '../../ui/Later';
 import { Press } from '../../ui/Press';
 import { Text } from '../../ui/Text';
 import { themedStyles } from '../../ui/theme';
@@ -56,47 +57,49 @@ export function Arranger<T extends { id: string }>({
   return (
     <>
       <AddField label={say.field} problem={problem} onType={() => setProblem(null)} onAdd={add} />
-      <Grid columns={columns}>
-        {things.map((thing, index) => {
-          const { name, icon, color } = show(thing);
-          return (
-            <Row key={thing.id} gap="none" style={styles.row}>
-              <Press label={words.editThing(name)} onPress={() => onEdit(thing)} style={styles.name}>
-                <Icon icon={icon} tone={color} />
-                <Text size="label" weight="medium" grow>
-                  {name}
-                </Text>
-                <Icon icon={Pencil} tone="muted" />
-              </Press>
-              <Button
-                kind="plain"
-                iconOnly
-                icon={columns === 1 ? ArrowUp : ArrowLeft}
-                label={words.earlier(name)}
-                disabled={index === 0}
-                onPress={() => store.move(thing.id, -1)}
-              />
-              <Button
-                kind="plain"
-                iconOnly
-                icon={columns === 1 ? ArrowDown : ArrowRight}
-                label={words.later(name)}
-                disabled={index === things.length - 1}
-                onPress={() => store.move(thing.id, 1)}
-              />
-              {onDelete && (
+      <Later>
+        <Grid columns={columns}>
+          {things.map((thing, index) => {
+            const { name, icon, color } = show(thing);
+            return (
+              <Row key={thing.id} gap="none" style={styles.row}>
+                <Press label={words.editThing(name)} onPress={() => onEdit(thing)} style={styles.name}>
+                  <Icon icon={icon} tone={color} />
+                  <Text size="label" weight="medium" grow>
+                    {name}
+                  </Text>
+                  <Icon icon={Pencil} tone="muted" />
+                </Press>
                 <Button
                   kind="plain"
                   iconOnly
-                  icon={Trash}
-                  label={words.deleteThing(name)}
-                  onPress={() => onDelete(thing)}
+                  icon={columns === 1 ? ArrowUp : ArrowLeft}
+                  label={words.earlier(name)}
+                  disabled={index === 0}
+                  onPress={() => store.move(thing.id, -1)}
                 />
-              )}
-            </Row>
-          );
-        })}
-      </Grid>
+                <Button
+                  kind="plain"
+                  iconOnly
+                  icon={columns === 1 ? ArrowDown : ArrowRight}
+                  label={words.later(name)}
+                  disabled={index === things.length - 1}
+                  onPress={() => store.move(thing.id, 1)}
+                />
+                {onDelete && (
+                  <Button
+                    kind="plain"
+                    iconOnly
+                    icon={Trash}
+                    label={words.deleteThing(name)}
+                    onPress={() => onDelete(thing)}
+                  />
+                )}
+              </Row>
+            );
+          })}
+        </Grid>
+      </Later>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useStore } from '../../board/context';
 import { Trips, type Parcel } from '../../board/lists/trips';
 import type { ListName } from '../../domain/records/lists';
@@ -32,6 +32,9 @@ export function CodeDialog({ list, parcel, onClose }: CodeDialogProps): ReactNod
   const codes = useMemo(() => parcel.codes(), [parcel]);
   const [index, setIndex] = useState(0);
   const place = say.codeOf(index + 1, codes.length);
+  // Marking a long list takes a moment, so the code is drawn first.
+  const drawn = useDeferredValue(true, false);
+  useEffect(() => void (drawn && trips.markSent(parcel)), [drawn, trips, parcel]);
   const tick = useOnce(async () => (await trips.tickSent(list)).ok && onClose());
   return (
     <Dialog wide={!theme.portrait} title={say.scan} onClose={onClose}>

@@ -1,12 +1,13 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { compareShallow } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStore } from '../../board/context';
+import { useComputed, useStore } from '../../board/context';
 import { Rows, type ListRow } from '../../board/lists/rows';
 import type { ListItem, ListName } from '../../domain/records/lists';
 import { listWords as say } from '../../i18n/en/lists';
 import { Empty } from '../../ui/Empty';
+import { List, type ListHandle } from '../../ui/List';
 import { headingProps } from '../../ui/platformProps';
 import { Text } from '../../ui/Text';
 import { themedStyles } from '../../ui/theme';
@@ -16,7 +17,6 @@ import { LIST_LOOKS } from './ListTile';
 
 const keyOf = (row: ListRow, index: number): string => (typeof row === 'string' ? `${index} ${row}` : row.id);
 const typeOf = (row: ListRow): string => typeof row;
-const STAY_PUT = { disabled: true };
 
 /** `latest` is the item just added or raised, which is brought into view. */
 export const Items = observer(function Items({
@@ -28,7 +28,7 @@ export const Items = observer(function Items({
 }): ReactNode {
   const store = useStore(Rows);
   const styles = useStyles();
-  const rows = store.of(list);
+  const rows = useComputed(() => store.of(list), [store, list], compareShallow);
   const [editing, setEditing] = useState<ListItem | null>(null);
   const draw = useCallback(
     ({ item }: { item: ListRow }) =>
@@ -42,7 +42,7 @@ export const Items = observer(function Items({
     [styles],
   );
 
-  const view = useRef<FlashListRef<ListRow>>(null);
+  const view = useRef<ListHandle<ListRow>>(null);
   useEffect(() => {
     if (!latest) return;
     const index = store.of(list).findIndex((row) => typeof row !== 'string' && row.id === latest.id);
@@ -61,16 +61,7 @@ export const Items = observer(function Items({
           hint={say.hints[list]}
         />
       ) : (
-        <FlashList
-          ref={view}
-          data={rows}
-          keyExtractor={keyOf}
-          getItemType={typeOf}
-          renderItem={draw}
-          drawDistance={80}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={STAY_PUT}
-        />
+        <List ref={view} data={rows} keyExtractor={keyOf} getItemType={typeOf} renderItem={draw} />
       )}
       {editing && <ItemDialog item={editing} onClose={() => setEditing(null)} />}
     </View>

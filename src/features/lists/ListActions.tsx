@@ -30,12 +30,6 @@ export const ListActions = observer(function ListActions({ list }: { list: ListN
 
   const look = { style: styles.button, iconOnly: phone && fontScale > 1 };
 
-  function showCode(): void {
-    const parcel = trips.parcel(list);
-    setShown(parcel);
-    void trips.markSent(parcel);
-  }
-
   return (
     <>
       {anySent && (
@@ -51,7 +45,7 @@ export const ListActions = observer(function ListActions({ list }: { list: ListN
           label={say.showCode}
           text={phone || (list === 'shopping' && !portrait) ? say.code : say.showCode}
           disabled={!anyOpen}
-          onPress={showCode}
+          onPress={() => setShown(trips.parcel(list))}
           {...look}
         />
         <Button

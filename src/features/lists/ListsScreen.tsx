@@ -1,4 +1,4 @@
-import { useCallback, useContext, useState, type ReactNode } from 'react';
+import { startTransition, useCallback, useContext, useState, type ReactNode } from 'react';
 import type { Outcome } from '../../board/board';
 import { useStore } from '../../board/context';
 import { Lists } from '../../board/lists/lists';
@@ -41,7 +41,9 @@ function ListPane({ list }: { list: ListName }): ReactNode {
   const report = useCallback(
     async (adding: Promise<Outcome<ListProblem>>): Promise<boolean> => {
       const outcome = await adding;
-      setLast(outcome.ok ? { list, latest: outcome.changes[0] } : { list, problem: listProblem(outcome.problem) });
+      // Scrolling to the row can wait until it has been drawn.
+      if (outcome.ok) startTransition(() => setLast({ list, latest: outcome.changes[0] }));
+      else setLast({ list, problem: listProblem(outcome.problem) });
       return outcome.ok;
     },
     [list],

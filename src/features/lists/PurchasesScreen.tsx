@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import History from 'lucide-react-native/icons/history';
 import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react-lite';
@@ -11,6 +10,7 @@ import { Row } from '../../ui/Box';
 import { Button } from '../../ui/Button';
 import { Empty } from '../../ui/Empty';
 import { Icon } from '../../ui/Icon';
+import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { themedStyles } from '../../ui/theme';
@@ -35,7 +35,6 @@ function PurchaseRow({ purchase }: { purchase: Purchase }): ReactNode {
   );
 }
 
-const idOf = ({ id }: Purchase): string => id;
 const draw = ({ item }: { item: Purchase }): ReactElement => <PurchaseRow purchase={item} />;
 
 export const PurchasesScreen = observer(function PurchasesScreen(): ReactNode {
@@ -45,7 +44,7 @@ export const PurchasesScreen = observer(function PurchasesScreen(): ReactNode {
       {all.length === 0 ? (
         <Empty icon={History} color="green" title={say.noPurchases} hint={say.noPurchasesHint} />
       ) : (
-        <FlashList data={all} keyExtractor={idOf} renderItem={draw} />
+        <List data={all} renderItem={draw} />
       )}
     </Screen>
   );

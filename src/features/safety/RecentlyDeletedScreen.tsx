@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react-lite';
@@ -14,12 +13,12 @@ import { binWords as say } from '../../i18n/en/bin';
 import { words } from '../../i18n/en/common';
 import { Button } from '../../ui/Button';
 import { Empty } from '../../ui/Empty';
+import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { DeletedRow } from './DeletedRow';
 
 /** The next row slides under the finger, so the second half of a double tap must not count. */
 const SETTLE_MS = 600;
-const FREE_TO_MOVE = { disabled: true };
 
 export const RecentlyDeletedScreen = observer(function RecentlyDeletedScreen(): ReactNode {
   const board = useBoard();
@@ -68,10 +67,8 @@ export const RecentlyDeletedScreen = observer(function RecentlyDeletedScreen(): 
   return (
     <Screen title={say.title} back actions={actions}>
       {listed && (
-        <FlashList
+        <List
           data={listed}
-          keyExtractor={(entry) => entry.id}
-          maintainVisibleContentPosition={FREE_TO_MOVE}
           renderItem={({ item }) => (
             <DeletedRow entry={item} when={when(item)} onBringBack={bringBack} onForget={forgetOne} />
           )}

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import Images from 'lucide-react-native/icons/images';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
-import { useCallback, useDeferredValue, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useBoard, useStore } from '../../board/context';
 import { Album } from '../../board/slideshow/album';
@@ -12,14 +11,12 @@ import { words } from '../../i18n/en/common';
 import { photoWords as say } from '../../i18n/en/photos';
 import { Button } from '../../ui/Button';
 import { Empty } from '../../ui/Empty';
+import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { useTheme } from '../../ui/theme';
 import { useOnce } from '../../ui/useOnce';
 import { PhotoCell } from './PhotoCell';
 import { PhotoTools } from './PhotoTools';
-
-const idOf = (photo: Photo): string => photo.id;
-const STAY_PUT = { disabled: true };
 
 export const PhotosScreen = observer(function PhotosScreen(): ReactNode {
   const board = useBoard();
@@ -27,8 +24,6 @@ export const PhotosScreen = observer(function PhotosScreen(): ReactNode {
   const { all } = useStore(Show);
   const { width, phone, half, dp } = useTheme();
   const [ticked, setTicked] = useState<readonly string[]>([]);
-  // The screen answers the tap before the grid is measured.
-  const gridDue = useDeferredValue(true, false);
   const add = useOnce(() => album.add());
   // Safari opens a picker only straight after a tap, so the code is loaded beforehand.
   useEffect(() => void board.use('photos', () => {}), [board]);
@@ -52,24 +47,14 @@ export const PhotosScreen = observer(function PhotosScreen(): ReactNode {
       actions={<Button kind="primary" icon={Plus} label={say.add} text={words.add} disabled={busy} onPress={add} />}
     >
       {all.length === 0 && !busy ? (
-        <Empty icon={Images} title={say.none} hint={say.noneHint}>
+        <Empty icon={Images} color="teal" title={say.none} hint={say.noneHint}>
           <Button kind="primary" icon={Plus} label={say.choose} onPress={add} />
         </Empty>
       ) : (
         <>
           <PhotoTools ticked={all.filter(({ id }) => ticked.includes(id))} onUntick={() => setTicked([])} />
           <View style={{ flex: 1, margin: -half }}>
-            {gridDue && (
-              <FlashList
-                key={columns}
-                numColumns={columns}
-                drawDistance={dp(100)}
-                data={all}
-                keyExtractor={idOf}
-                renderItem={draw}
-                maintainVisibleContentPosition={STAY_PUT}
-              />
-            )}
+            <List key={columns} numColumns={columns} data={all} renderItem={draw} />
           </View>
         </>
       )}

@@ -22,6 +22,7 @@ import { Button } from '../../../ui/Button';
 import { Choice } from '../../../ui/Choice';
 import { ColorPicker } from '../../../ui/ColorPicker';
 import { EditorActions } from '../../../ui/EditorActions';
+import { Later } from '../../../ui/Later';
 import { useLocale } from '../../../ui/locale';
 import { useGo, type ScreenProps } from '../../../ui/navigation';
 import { Columns, Screen } from '../../../ui/Screen';
@@ -121,9 +122,9 @@ export function EventEditor({ params }: ScreenProps<'EventEditor'>): ReactNode {
             <WhoField {...fields} />
             <ColorPicker value={draft.color} onChange={(color) => onChange({ color })} />
           </Card>
-          {twoColumns && details}
+          <Later>{twoColumns && details}</Later>
         </>
-        <>
+        <Later>
           <Card>
             {kind === 'birthday' ? (
               <BirthdayFields {...fields} />
@@ -145,7 +146,7 @@ export function EventEditor({ params }: ScreenProps<'EventEditor'>): ReactNode {
             </Card>
           )}
           {!twoColumns && details}
-        </>
+        </Later>
       </Columns>
       {opened && scopes && (
         <ScopeDialog
