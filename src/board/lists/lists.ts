@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../../domain/dates';
 import { entryAsSent, entryFrom, single, type Entry } from '../../domain/lists/entry';
-import { LIST_LIMITS, added, openByName, ticked, withMore } from '../../domain/lists/items';
+import { LIST_LIMITS, added, joined, openByName, ticked, withMore } from '../../domain/lists/items';
 import type { Line, ListProblem } from '../../domain/lists/items';
 import { linesIn } from '../../domain/lists/paste';
 import type { ListItem, ListName } from '../../domain/records/lists';
@@ -115,7 +115,7 @@ export class Lists {
       const mayJoin = !item.done && (old.done || old.text !== item.text);
       const twin =
         mayJoin && openByName(this.items(item.list).filter((other) => other !== old)).get(matchKey(item.text));
-      writes.put('listItems', twin ? withMore(twin, item.quantity) : item);
+      writes.put('listItems', twin ? joined(twin, item) : item);
       if (twin) writes.remove('listItems', id);
     });
   }

@@ -106,6 +106,55 @@ describe('a trip', () => {
   });
 });
 
+describe('what comes back', () => {
+  const undoOf = async (board, command) => (await command, board.notices.notice.action.run);
+
+  test('joins an open item of its name, even on a full list', async () => {
+    const others = Array.from({ length: 199 }, (_, n) => anItem(`Thing ${n}`));
+    const { board, lists, named, shown } = await shop({ listItems: [...others, anItem('Milk', { quantity: 2 })] });
+    const undo = await undoOf(board, lists.remove(named('Milk')));
+    await lists.add('shopping', 'milk');
+    await undo();
+    expect([shown().slice(199), board.notices.notice.text]).toEqual([['milk ×3'], 'Undone.']);
+  });
+
+  test('joins it when a trip is undone, and is still the part that was sent', async () => {
+    const { board, lists, trips, shown } = await shop({ listItems: [anItem('Milk', { quantity: 2, sent: 2 })] });
+    const undo = await undoOf(board, trips.tickSent('shopping'));
+    await lists.add('shopping', 'Milk');
+    await undo();
+    expect(shown()).toEqual(['Milk ×3']);
+    await trips.tickSent('shopping');
+    expect(shown()).toEqual(['Milk ×1']);
+  });
+
+  test('stays apart if it is done, or a to-do', async () => {
+    const listItems = [anItem('Milk', { done: true }), anItem('Sweep', { list: 'todo' })];
+    const { board, lists, shown } = await shop({ listItems });
+    for (const item of listItems) {
+      const undo = await undoOf(board, lists.remove(item));
+      await lists.add(item.list, item.text);
+      await undo();
+    }
+    expect([shown().sort(), shown('todo')]).toEqual([
+      ['Milk ×1', '✓Milk ×1'],
+      ['Sweep ×1', 'Sweep ×1'],
+    ]);
+  });
+
+  test('is not suggested twice if it was forgotten and then bought again', async () => {
+    const hummus = aRecord('purchases', { text: 'Hummus', times: 4, position: 0 });
+    const { board, lists, purchases, named, bought } = await shop({
+      purchases: [hummus],
+      listItems: [anItem('hummus')],
+    });
+    const undo = await undoOf(board, purchases.forget(hummus));
+    await lists.tick(named('hummus'));
+    await undo();
+    expect(bought()).toEqual(['hummus 1']);
+  });
+});
+
 describe('what the family buys', () => {
   test('a tick counts; taking it back at once does not, but reopening it days later does', async () => {
     const { lists, named, bought } = await shop({ listItems: [anItem('Hummus')] });

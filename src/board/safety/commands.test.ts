@@ -1,11 +1,12 @@
 import fc from 'fast-check';
-import { RUNS, anyBoard, storedBoard } from '../../../test/arbitraries';
+import { RUNS, anyBoard as anyRecords, storedBoard } from '../../../test/arbitraries';
 import { backUp, boardOf, restore } from '../../../test/backups';
 import { closeBoards, seed } from '../../../test/board';
 import { CONTACTS, SCHOOL } from '../../../test/calendarFiles';
 import { aLesson } from '../../../test/family';
 import { aRecord, anItem } from '../../../test/records';
 import { aTimer } from '../../../test/timers';
+import { matchKey } from '../../domain/text';
 import { Events } from '../calendar/events';
 import { Chores } from '../chores/chores';
 import { Dinners } from '../dinners/dinners';
@@ -22,6 +23,11 @@ import { Roster } from '../people/roster';
 import { Album } from '../slideshow/album';
 import { TimerControls } from '../timers/controls';
 import { RecentlyDeleted } from './recentlyDeleted';
+
+const differ = (records) => new Set(records.map(({ text }) => matchKey(text))).size === records.length;
+/** No command leaves two items or purchases of one name for Undo to join. */
+const anyBoard = (sizes) =>
+  anyRecords(sizes).filter(({ listItems, purchases }) => differ(listItems) && differ(purchases));
 
 /** A command on one of a table's records, if it has any. */
 const on = (table, Store, command) => (home, pick) => {

@@ -6,6 +6,7 @@ import type { Change, Records, TableName } from '../../domain/records/tables';
 import { changesIn, newestFirst, overdue, partIds, partsOf, textOf } from '../../domain/safety/binEntries';
 import { isSpent, withoutChange } from '../../domain/safety/reversal';
 import { fitting, hasRules, type Full } from '../../domain/safety/room';
+import { joiningTwins } from '../../domain/safety/twins';
 import { firstCharacters, oneLine } from '../../domain/text';
 import { binWords as say } from '../../i18n/en/bin';
 import { NOT_SAVED, type Board, type Outcome, type Writes } from '../board';
@@ -26,6 +27,8 @@ type Refusal = Full | { code: 'gone' | 'overtaken' | 'unreadable' };
 type Source = { entry: BinEntry } | { changes: readonly Change[] };
 
 const NAME_LIMIT = 120;
+
+const keyOf = ({ table, id }: Change): string => `${table} ${id}`;
 
 export class RecentlyDeleted {
   private readonly seen: SeenTime;
@@ -134,7 +137,8 @@ export class RecentlyDeleted {
       const reversed = await this.reversed(changes);
       if ('code' in reversed) return reversed;
       if (reversed.length === 0) return { code: 'overtaken' };
-      whole = reversed.length === changes.length;
+      const taken = new Set(reversed.map(keyOf));
+      whole = changes.every((change) => taken.has(keyOf(change)));
       for (const { table, id, after } of reversed) {
         if (after && !isSpent(table, after, this.board.clock.now())) writes.put(table, after);
         else writes.remove(table, id);
@@ -167,7 +171,8 @@ export class RecentlyDeleted {
       return after === 'overtaken' ? [] : [{ ...change, before: stored(change), after }];
     });
     const allowed: Change[][] = [];
-    for (const [table, list] of byTable(wanted)) {
+    for (const [table, own] of byTable(wanted)) {
+      const list = table === 'listItems' ? joiningTwins(this.board.records.listItems.all, own) : own;
       const fit = hasRules(table) ? fitting(table, await recordsOf(this.board, table), list) : list;
       if ('code' in fit) return fit;
       allowed.push(fit);

@@ -35,6 +35,12 @@ export const withMore = (item: ListItem, more: number): ListItem => ({
   quantity: Math.min(Math.max(item.quantity + more, 1), LIST_LIMITS.quantity),
 });
 
+/** One item in place of two of the same name. What went to a phone of either still counts as sent. */
+export const joined = (item: ListItem, other: ListItem): ListItem => ({
+  ...withMore(item, other.quantity),
+  sent: Math.min((item.sent ?? 0) + (other.sent ?? 0), LIST_LIMITS.quantity) || null,
+});
+
 export const ticked = (item: ListItem, doneAt: number | null): ListItem => ({
   ...item,
   done: doneAt !== null,

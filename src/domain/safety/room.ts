@@ -38,6 +38,7 @@ interface Rule<R> {
 
 /** The rules that the board's commands keep, and that bringing something back could break. */
 const RULES: { readonly [T in TableName]?: Rule<Records[T]> } = {
+  purchases: { crowd: () => null, name: (purchase) => matchKey(purchase.text) },
   listItems: { crowd: (item) => [item.list, LIST_LIMITS.items] },
   shortcutKeys: { crowd: () => ['keys', LIST_LIMITS.keys], name: (key) => matchKey(key.label) },
   aisles: {
