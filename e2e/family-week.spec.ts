@@ -62,7 +62,11 @@ test('one family’s week: plan dinners, shop from the code, take turns and skip
   await test.step('shop from the code', async () => {
     await press(page, 'Add to shopping');
     await checkbox(page, 'Olive oil').click();
-    await press(page, 'Add 6 items', 'Show list', 'Show QR code');
+    await press(page, 'Add 6 items');
+    await expect(page.getByText('Added 6 items to Shopping')).toBeVisible();
+    await tab(page, 'Lists').click();
+    await page.clock.runFor(10_000);
+    await press(page, 'Show QR code');
     const [, ...lines] = (await scan(page)).split('\n');
     expect(lines.map((line) => line.toLowerCase()).sort()).toEqual([
       '• 500 g mince',

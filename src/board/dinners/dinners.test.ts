@@ -1,7 +1,7 @@
 import { seed, testBoard } from '../../../test/board';
 import { aDinner, aDish } from '../../../test/kitchen';
 import { anItem } from '../../../test/records';
-import { daysFrom } from '../../domain/dates';
+import { addDays, daysFrom } from '../../domain/dates';
 import { Dinners } from './dinners';
 import { Dishes } from './dishes';
 import { Tonight } from './tonight';
@@ -78,6 +78,16 @@ test('only 120 dinners are kept, and planning under a wrong clock leaves this we
   expect(menu()).toBe('Soup,-,-');
 });
 
+test('copying a week is not listed as a deletion when old dinners make room for it', async () => {
+  const { board, dinners, menu } = await kitchen({
+    dinners: daysFrom(addDays(WED, -120), 120).map((day) => aDinner(day, 'Soup')),
+  });
+  await dinners.copyWeekBefore([WED, THU]);
+  expect([menu(), await board.data.readCold('binEntries')]).toEqual(['Soup,Soup,-', []]);
+  await board.notices.notice.action.run();
+  expect([menu(), board.records.dinners.all.length]).toEqual(['-,-,-', 120]);
+});
+
 describe('adding to shopping', () => {
   const planned = () => ({
     dishes: [aDish('Soup', ['2 onions', 'Milk']), aDish('Tacos', ['Onions', '500 g mince'])],
@@ -91,6 +101,14 @@ describe('adding to shopping', () => {
     expect([WED, THU, FRI].map((day) => board.records.dinners.get(day).shopped)).toEqual([true, true, false]);
   });
 
+  test('can be undone, which leaves the dinners to be shopped for', async () => {
+    const { board, dinners, shopping } = await kitchen({ ...planned(), listItems: [anItem('milk')] });
+    await dinners.shopFor(dinners.mealsToShopFor([WED, THU]));
+    await board.notices.notice.action.run();
+    expect(shopping()).toEqual(['milk ×1']);
+    expect(board.records.dinners.all.filter(({ shopped }) => shopped)).toEqual([]);
+  });
+
   test('a list without room for all of it takes none', async () => {
     const listItems = Array.from({ length: 199 }, (_, index) => anItem(`Thing ${index}`));
     const { board, dinners, shopping } = await kitchen({ ...planned(), listItems });
@@ -101,9 +119,12 @@ describe('adding to shopping', () => {
 });
 
 describe('dishes', () => {
-  test('pasted ingredients lose their bullets and blank lines', async () => {
+  test('pasted ingredients lose their headings, bullets and blank lines', async () => {
     const { dishes } = await kitchen();
-    await dishes.save('pie', { name: 'Pie', ingredients: '• Flour\r\n\n- 2 eggs\n  Self-raising  flour ' });
+    await dishes.save('pie', {
+      name: 'Pie',
+      ingredients: 'For the pastry:\n• Flour\r\n\n- 2 eggs\n  Self-raising  flour ',
+    });
     expect(dishes.named('PIE').ingredients).toEqual(['Flour', '2 eggs', 'Self-raising flour']);
   });
 

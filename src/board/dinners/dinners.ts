@@ -8,6 +8,7 @@ import { nextPosition } from '../../domain/order';
 import type { Dinner } from '../../domain/records/dinners';
 import { checkText, matchKey, oneLine, type TextProblem } from '../../domain/text';
 import { dinnerWords as say } from '../../i18n/en/dinners';
+import { listWords } from '../../i18n/en/lists';
 import type { Board, Outcome, Writes } from '../board';
 import { Lists } from '../lists/lists';
 import { Bin } from '../safety/bin';
@@ -71,14 +72,15 @@ export class Dinners {
   }
 
   copyWeekBefore(days: readonly CivilDate[]): Promise<Outcome> {
-    const deed = { name: say.copyLastWeek, table: 'dinners', message: say.copied } as const;
+    const deed = { name: say.copyLastWeek, table: 'dinners', message: say.copied, unlisted: true } as const;
     return this.board.get(Bin).undoable<never>(deed, (writes) => this.keep(writes, this.copyable(days)));
   }
 
   /** Adds the meals' ingredients to the shopping list, all or none, and notes that those dinners are seen to. */
   shopFor(meals: readonly Meal[]): Promise<Outcome<ListProblem>> {
     const lines = meals.flatMap(({ ingredients }) => ingredients);
-    return this.board.commit<ListProblem>((writes) => {
+    const message = listWords.added(lines.length, 'shopping');
+    return this.board.get(Bin).undoable<ListProblem>({ name: message, table: 'listItems', message }, (writes) => {
       for (const { dinner, ingredients } of meals) {
         const current = this.on(dinner.id);
         if (current && ingredients.length > 0) writes.put('dinners', { ...current, shopped: true });

@@ -52,7 +52,7 @@ export class Trips {
 
   /** Whatever was added since stays open, and so does the extra of a quantity that has been raised. */
   tickSent(list: ListName): Promise<Outcome> {
-    const deed = { name: say.tickSent, table: 'listItems', message: say.tickedSent } as const;
+    const deed = { name: say.tickSent, table: 'listItems', message: say.tickedSent, unlisted: true } as const;
     return this.board.get(Bin).undoable<never>(deed, (writes) => {
       const items = this.sent(list);
       for (const item of items) {

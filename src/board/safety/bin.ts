@@ -10,6 +10,8 @@ export interface Deed {
   readonly table: TableName;
   /** The message beside Undo. By default: Deleted “name”. */
   readonly message?: string;
+  /** It deletes nothing but old history, to make room, so Recently deleted never lists it. */
+  readonly unlisted?: boolean;
   /** Set by a restore. */
   readonly wholeBoard?: boolean;
 }

@@ -45,7 +45,8 @@ export class RecentlyDeleted {
   async file(deed: Deed, writes: Writes, alwaysListed: boolean): Promise<Receipt> {
     const changes = await this.realChanges(writes);
     if (changes.length === 0) return { changes, announce: () => {} };
-    const listed = alwaysListed || deed.wholeBoard || changes.some((change) => !change.after);
+    const deletes = !deed.unlisted && changes.some((change) => !change.after);
+    const listed = alwaysListed || deed.wholeBoard || deletes;
     const source = listed ? { entry: await this.addEntry(deed, changes, writes) } : { changes };
     let used = false;
     const run = async (): Promise<void> => {

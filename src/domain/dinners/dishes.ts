@@ -1,4 +1,4 @@
-import { linesOf, withoutBullet } from '../lists/entry';
+import { isHeading, linesOf, withoutBullet } from '../lists/entry';
 import type { Dish } from '../records/dinners';
 import { checkText, isLongerThan, matchKey, oneLine, type TextProblem } from '../text';
 
@@ -23,7 +23,9 @@ export const draftOfDish = ({ name, ingredients }: Omit<Dish, 'id'>): DishDraft 
   ingredients: ingredients.join('\n'),
 });
 
-const ingredientsIn = (text: string): string[] => linesOf(text).map(withoutBullet);
+/** A heading leaves an empty line, so that a message can still give a line's number. */
+const ingredientsIn = (text: string): string[] =>
+  linesOf(text).map((line) => (isHeading(line) ? '' : withoutBullet(line)));
 
 export const dishFrom = (id: string, draft: DishDraft): Dish => ({
   id,

@@ -48,6 +48,9 @@ export function entryAsSent(line: string): Entry {
 export const linesOf = (text: string, most?: number): string[] =>
   text.split(/\r\n|[\r\n\u2028\u2029]/, most).map(oneLine);
 
+/** "For the sauce:" names the lines under it. With a bullet, it is one of them. */
+export const isHeading = (line: string): boolean => line.endsWith(':') && withoutBullet(line) === line;
+
 /** Lists copied from recipes and notes come with bullets, boxes and numbering. */
 export const withoutBullet = (line: string): string =>
   line.replace(/^(?:[•◦·▢☐□]\s*|(?:[-–*](?: \[ ?\])?|\[ ?\]|\d{1,3}[.)])(?: |$))/, '');

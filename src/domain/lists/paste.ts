@@ -1,4 +1,4 @@
-import { linesOf, withoutBullet } from './entry';
+import { isHeading, linesOf, withoutBullet } from './entry';
 import { LIST_LIMITS, type Line, type ListProblem } from './items';
 import { BULLET, withoutNumber } from './sharing';
 
@@ -16,6 +16,6 @@ export function linesIn(typed: string, titles: readonly string[]): Line[] | List
   return lines.flatMap((line): Line | [] => {
     if (own && line.startsWith(BULLET)) return { sent: line.slice(BULLET.length) };
     const text = withoutBullet(line);
-    return text === '' || isTitle(line) || (text === line && line.endsWith(':')) ? [] : text;
+    return text === '' || isTitle(line) || isHeading(line) ? [] : text;
   });
 }

@@ -1,7 +1,7 @@
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { memo, useCallback, useState, type ReactNode } from 'react';
-import { useBoard, useStore } from '../../board/context';
+import { useStore } from '../../board/context';
 import { Dinners, type Meal } from '../../board/dinners/dinners';
 import { words } from '../../i18n/en/common';
 import { dinnerWords as say } from '../../i18n/en/dinners';
@@ -12,7 +12,6 @@ import { Chip } from '../../ui/Choice';
 import { Dialog } from '../../ui/Dialog';
 import { IconDisc } from '../../ui/IconDisc';
 import { useLocale } from '../../ui/locale';
-import { useGo } from '../../ui/navigation';
 import { Problem, Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { useOnce } from '../../ui/useOnce';
@@ -78,9 +77,7 @@ const MealPart = memo(function MealPart({ meal, ticks, onChange }: MealPartProps
 });
 
 export function ShopDialog({ meals, onClose }: { meals: readonly Meal[]; onClose: () => void }): ReactNode {
-  const { notices } = useBoard();
   const dinners = useStore(Dinners);
-  const go = useGo();
   // A meal that has been added once starts unticked, so that nothing is bought twice by accident.
   const [ticks, setTicks] = useState<ReadonlyMap<Meal, readonly boolean[]>>(
     () => new Map(meals.map((meal) => [meal, meal.ingredients.map(() => !meal.dinner.shopped)])),
@@ -99,10 +96,8 @@ export function ShopDialog({ meals, onClose }: { meals: readonly Meal[]; onClose
 
   const add = useOnce(async () => {
     const outcome = await dinners.shopFor(wanted);
-    if (outcome.ok) {
-      notices.say(say.added(count), { label: say.showList, run: () => go.to('Lists', { list: 'shopping' }) });
-      onClose();
-    } else setProblem(listProblem(outcome.problem));
+    if (outcome.ok) onClose();
+    else setProblem(listProblem(outcome.problem));
   });
 
   return (

@@ -38,8 +38,6 @@ export const dinnerWords = {
   tickAll: 'Tick all',
   untickAll: 'Untick all',
   addItems: (n: number): string => `Add ${count(n, 'item')}`,
-  added: (n: number): string => `Added ${count(n, 'item')} to Shopping`,
-  showList: 'Show list',
   dishes: 'Our dishes',
   addDish: 'Add dish',
   editDish: 'Edit dish',
