@@ -195,6 +195,17 @@ describe('ticks and stars', () => {
     expect(stars('Ana')).toBe(1);
   });
 
+  test('after a tick under a clock set years ahead, a holiday again uses up nobody’s turn', async () => {
+    const events = [anEvent({ date: addDays(MONDAY, 2), schoolHoliday: true })];
+    const { tick, turns, goTo } = await family({ people: ['Ana', 'Ben'], skipsHolidays: true }, { events });
+    for (const date of ['2037-03-09', MONDAY]) {
+      await goTo(date);
+      await tick(turns(1));
+    }
+    const [first, second] = turns(2).split(' ');
+    expect(turns(5)).toBe(`${first} ${second} - ${first} ${second}`);
+  });
+
   test('only 28 days are kept, and ticks under a wrong clock leave this week’s stars', async () => {
     const { board, tick, stars, goTo } = await family({ people: ['Ana'], date: '1999-01-01' });
     for (const date of [...daysFrom(addDays(MONDAY, -35), 38), '2099-01-01', '2000-01-01']) {

@@ -146,7 +146,10 @@ export class Chores {
 
   /** Counts turns from here on. No turn changes, but old holidays can no longer shift one, and the count stays short. */
   private noteTurn(writes: Writes, chore: Chore, doneOn: CivilDate): void {
-    if (!chore.takesTurns || chore.people.length < 2 || (chore.turn && chore.turn.date > doneOn)) return;
+    const from = chore.turn?.date ?? doneOn;
+    // Only a clock that was set ahead leaves the count starting after tomorrow.
+    const newer = from > doneOn && from <= addDays(this.board.clock.today, 1);
+    if (!chore.takesTurns || chore.people.length < 2 || newer) return;
     const date = addDays(doneOn, 1);
     const personId = whoseTurn(chore, toDay(date), this.rota.household);
     if (personId) writes.put('chores', { ...chore, turn: { date, personId } });
