@@ -33,6 +33,13 @@ test.each([
   ['Tinned tomatoes', 'cupboard', 'berries'],
   ['Milk for the cake', 'dairy', 'milk'],
   ['Toilet rolls', 'household', 'paper'],
+  ['Tin foil', 'household', 'paper'],
+  ['Sandwich bags', 'household', 'paper'],
+  ['Fabric conditioner', 'household', 'cleaning'],
+  ['Shaving cream', 'care', 'soap'],
+  ['Dog biscuits', 'pets', 'pet'],
+  ['Tomato paste', 'cupboard', 'bottle'],
+  ['Pasta', 'cupboard', 'pasta'],
   ['Hamster', 'other', 'basket'],
   ['', 'other', 'basket'],
 ])('“%s” is found in %s, pictured as %s', (text, aisle, icon) => expect(groceryOf(text)).toEqual({ aisle, icon }));

@@ -3,8 +3,8 @@ import { searchKey } from '../text';
 /** By built-in aisle, in the order of a typical shop, and then by icon. An underscore joins the words of one name. */
 const KNOWN = {
   produce: {
-    apple:
-      'apple pear peach nectarine plum apricot mango pineapple melon watermelon kiwi fig pomegranate fruit rhubarb',
+    apple: `apple pear peach nectarine plum apricot mango pineapple melon watermelon kiwi fig pomegranate fruit rhubarb
+      coconut`,
     banana: 'banana plantain',
     citrus: 'orange lemon lime grapefruit clementine satsuma mandarin tangerine',
     berries: 'tomato cherry berry strawberry raspberry blueberry blackberry cranberry',
@@ -15,7 +15,7 @@ const KNOWN = {
     salad: `salad lettuce spinach rocket arugula kale cabbage watercress celery cucumber basil parsley coriander
       cilantro mint dill thyme rosemary chive herb`,
     broccoli: `broccoli cauliflower sprout asparagus courgette zucchini aubergine eggplant pepper chilli chili
-      green_bean corn veg vegetable veggie fennel`,
+      green_bean corn veg vegetable veggie fennel pak_choi bok_choy beansprout`,
   },
   bakery: {
     bread: 'bread loaf toast roll bun baguette bagel pitta pita wrap tortilla naan sourdough ciabatta crumpet sandwich',
@@ -24,40 +24,42 @@ const KNOWN = {
   },
   meat: {
     chicken: 'chicken turkey duck drumstick',
-    meat: 'beef steak mince meat meatball lamb pork veal chop burger',
-    ham: 'ham bacon sausage salami chorizo pepperoni prosciutto hot_dog',
-    fish: 'fish salmon cod haddock trout mackerel prawn shrimp mussel crab seafood',
+    meat: 'beef steak mince meat meatball lamb pork veal chop burger rib',
+    ham: 'ham bacon sausage salami chorizo pepperoni prosciutto hot_dog gammon',
+    fish: 'fish salmon cod haddock trout mackerel prawn shrimp mussel crab seafood sea_bass fish_cake fishcake',
   },
   dairy: {
     milk: 'milk buttermilk kefir',
     egg: 'egg',
     butter: 'butter margarine lard tofu',
     cheese: 'cheese cheddar mozzarella parmesan feta brie gouda halloumi ricotta mascarpone',
-    dessert: 'yogurt yoghurt cream creme_fraiche custard pudding hummus houmous dip',
+    dessert: 'yogurt yoghurt cream creme_fraiche custard pudding hummus houmous dip coleslaw guacamole quiche',
   },
   cupboard: {
     pasta: 'pasta spaghetti noodle macaroni penne fusilli lasagne lasagna tagliatelle gnocchi',
-    rice: 'rice couscous quinoa soup stock stock_cube broth',
-    wheat: 'cereal flour oat porridge muesli granola cornflake yeast baking_powder baking_soda breadcrumb sugar',
+    rice: 'rice couscous quinoa soup stock stock_cube broth gravy rice_pudding',
+    wheat: `cereal flour oat porridge muesli granola cornflake yeast baking_powder baking_soda breadcrumb sugar
+      weetabix cheerio cornflour cornstarch chocolate_chip taco_shell`,
     potato: 'bean lentil chickpea',
     fish: 'tuna sardine anchovy',
     bottle: `oil vinegar sauce ketchup mayonnaise mayo mustard pesto passata puree dressing syrup honey jam marmalade
       peanut_butter coconut_milk chopped_tomato olive pickle sweetcorn salt black_pepper spice paprika cumin cinnamon
-      oregano curry powder vanilla`,
+      oregano curry powder vanilla paste salsa tahini nutella marmite jelly salad_cream lemon_juice ground_pepper
+      peppercorn turmeric nutmeg bay_leaf chilli_flake mixed_herb`,
   },
   snacks: {
     biscuit: 'biscuit cookie cracker cereal_bar rice_cake',
     sweets: 'chocolate sweet candy gum',
     snacks: 'crisp popcorn pretzel snack tortilla_chip potato_chip',
-    nuts: 'nut almond cashew walnut peanut hazelnut raisin seed',
+    nuts: 'nut almond cashew walnut peanut hazelnut raisin sultana date seed',
   },
   drinks: {
     coffee: 'coffee coffee_bean cocoa hot_chocolate',
     tea: 'tea teabag tea_bag',
     juice: 'juice squash cordial smoothie drink',
-    can: 'cola coke lemonade soda tonic 7_up',
+    can: 'cola coke lemonade soda tonic 7_up pepsi',
     water: 'water',
-    wine: 'wine prosecco champagne gin whisky vodka',
+    wine: 'wine prosecco champagne gin whisky vodka rum',
     beer: 'beer lager ale cider',
   },
   frozen: {
@@ -66,18 +68,23 @@ const KNOWN = {
     frozen: 'ice pea chip fry fish_finger fish_stick nugget',
   },
   household: {
-    paper: 'toilet_paper toilet_roll loo_roll kitchen_roll paper paper_towel tissue napkin foil cling_film',
+    paper: `toilet_paper toilet_roll loo_roll kitchen_roll kitchen_towel paper paper_towel tissue napkin foil cling_film
+      sandwich_bag freezer_bag`,
     cleaning: `cleaner detergent bleach washing_up washing_powder washing_liquid dishwasher dishwasher_tablet
-      dishwasher_salt dish_soap laundry softener sponge polish bin_bag bin_liner trash_bag`,
-    basket: 'battery light_bulb lightbulb candle match',
+      dishwasher_salt dish_soap laundry softener sponge polish bin_bag bin_liner trash_bag fabric_conditioner
+      freshener rubber_glove`,
+    basket: 'battery light_bulb lightbulb candle match filter',
   },
   care: {
-    soap: 'soap shampoo conditioner shower_gel deodorant lotion sun_cream sunscreen hand_cream razor tampon pad',
+    soap: `soap shampoo conditioner shower_gel deodorant lotion sun_cream sunscreen hand_cream razor tampon pad
+      hand_wash body_wash shaving_cream shaving_foam sanitary_towel cotton_wool cotton_bud`,
     teeth: 'toothpaste toothbrush floss mouthwash',
     medicine: 'medicine paracetamol ibuprofen aspirin plaster vitamin',
     baby: 'nappy diaper wipe formula baby_food',
   },
-  pets: { pet: 'cat_food dog_food pet_food fish_food litter dog_treat cat_treat kibble bird_seed' },
+  pets: {
+    pet: 'cat_food dog_food pet_food fish_food litter dog_treat cat_treat dog_biscuit cat_biscuit kibble bird_seed',
+  },
   other: { basket: '' },
 } as const;
 
@@ -96,6 +103,9 @@ export const iconOfAisle = (id: string): string | undefined =>
   id in KNOWN ? Object.keys(KNOWN[id as BuiltInAisle])[0] : undefined;
 
 const UNKNOWN: Grocery = { aisle: 'other', icon: 'basket' };
+
+/** A can of beer, a tin of cat food and tin foil are not found with the tinned food. */
+const TINNED_ANYWAY: readonly BuiltInAisle[] = ['drinks', 'pets', 'household'];
 
 /** The same for a singular and its plural: "berry" and "berries", "tomato" and "tomatoes". */
 const stem = (word: string): string =>
@@ -128,6 +138,6 @@ export function groceryOf(text: string): Grocery {
     found = known.get(`${words[at - 1]} ${words[at]}`) ?? known.get(words[at] ?? '');
   const grocery = found ?? UNKNOWN;
   if (/\bfrozen\b/.test(name)) return { ...grocery, aisle: 'frozen' };
-  const kept = /\b(?:tins?|tinned|cans?|canned|dried)\b/.test(name) && grocery.aisle !== 'drinks';
-  return kept && grocery.aisle !== 'pets' ? { ...grocery, aisle: 'cupboard' } : grocery;
+  const kept = /\b(?:tins?|tinned|cans?|canned|dried)\b/.test(name);
+  return kept && !TINNED_ANYWAY.includes(grocery.aisle) ? { ...grocery, aisle: 'cupboard' } : grocery;
 }
