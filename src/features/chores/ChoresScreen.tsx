@@ -19,7 +19,6 @@ import { PeriodSwitch } from '../../ui/PeriodSwitch';
 import { scrollProps } from '../../ui/platformProps';
 import { Screen } from '../../ui/Screen';
 import { themedStyles, useTheme, type Theme } from '../../ui/theme';
-import type { Fit } from './DutyCard';
 import { PersonColumn } from './PersonColumn';
 import { RewardParty } from './RewardParty';
 
@@ -31,7 +30,7 @@ const NEAR_DAYS = [words.yesterday, words.today, words.tomorrow];
 function arrange(
   people: readonly Person[],
   { width, phone, portrait, fonts, dp }: Theme,
-): { rows: Person[][]; fit: Fit } {
+): { rows: Person[][]; roomy: boolean } {
   const room = width - (portrait ? 0 : dp(130));
   const most = Math.max(1, Math.floor(room / (fonts.label.fontSize * 10.2 + dp(4))));
   const across = phone && portrait ? 1 : Math.ceil(people.length / Math.ceil(people.length / most));
@@ -39,7 +38,7 @@ function arrange(
     people.slice(row * across, (row + 1) * across),
   );
   const letters = room / across / fonts.body.fontSize;
-  return { rows, fit: letters >= 13.5 || across === 1 ? 'roomy' : letters >= 10 ? 'snug' : 'tight' };
+  return { rows, roomy: letters >= 13.5 || across === 1 };
 }
 
 export const ChoresScreen = observer(function ChoresScreen(): ReactNode {
@@ -66,7 +65,7 @@ export const ChoresScreen = observer(function ChoresScreen(): ReactNode {
     );
   }
 
-  const { rows, fit } = arrange(people, theme);
+  const { rows, roomy } = arrange(people, theme);
   const days = (
     <PeriodSwitch
       shown={NEAR_DAYS[offset + 1] ?? wording.date(date, 'short')}
@@ -100,7 +99,14 @@ export const ChoresScreen = observer(function ChoresScreen(): ReactNode {
         {rows.map((row) => (
           <View key={row[0]?.id} style={styles.row}>
             {row.map((person) => (
-              <PersonColumn key={person.id} person={person} date={date} day={day} fit={fit} onCelebrate={setWinner} />
+              <PersonColumn
+                key={person.id}
+                person={person}
+                date={date}
+                day={day}
+                roomy={roomy}
+                onCelebrate={setWinner}
+              />
             ))}
           </View>
         ))}
@@ -111,7 +117,6 @@ export const ChoresScreen = observer(function ChoresScreen(): ReactNode {
           person={winner}
           reward={reward}
           stars={chores.starsInWeekOf(date, winner.id)}
-
           onClose={() => setWinner(null)}
         />
       )}

@@ -23,9 +23,6 @@ const CHEER_MS = 800;
 
 const skyAt = (time: WallTime): LucideIcon => (time < '12:00' ? Sunrise : time < '18:00' ? Sun : Moon);
 
-/** How much width a column has. Only a roomy one has space for a tick box beside the words. */
-export type Fit = 'tight' | 'snug' | 'roomy';
-
 /** Plain values, so that a tick redraws one card although it rewrites a shared chore. */
 interface DutyCardProps {
   choreId: string;
@@ -35,13 +32,14 @@ interface DutyCardProps {
   stars: number;
   done: boolean;
   person: Person;
-  fit: Fit;
+  /** Whether the name fits between the picture and the tick box. If not, it goes under them. */
+  roomy: boolean;
   /** Answers whether it was stored. */
   onTick: (choreId: string, person: Person, done: boolean) => Promise<boolean>;
 }
 
 export const DutyCard = memo(function DutyCard(props: DutyCardProps): ReactNode {
-  const { choreId, title, time, stars, done, person, fit, onTick } = props;
+  const { choreId, title, time, stars, done, person, roomy, onTick } = props;
   const { colors, dp, fonts, target } = useTheme();
   const { wording } = useLocale();
   const calm = useReducedMotion();
@@ -58,10 +56,19 @@ export const DutyCard = memo(function DutyCard(props: DutyCardProps): ReactNode 
   }
 
   const { icon, color } = CHORE_PICTURES.of(props.icon);
-  const roomy = fit === 'roomy';
   const hue = colors.hues[person.color];
   const mark = done ? { backgroundColor: hue.solid, borderColor: hue.solid } : null;
   const tone = done ? 'onSolid' : 'muted';
+  const worth = stars > 1 && (
+    <Text size="caption" tone={tone} weight="medium">
+      {stars > 2 && !roomy ? `★${stars}` : '★'.repeat(stars)}
+    </Text>
+  );
+  const name = (
+    <Text size={roomy ? 'body' : 'label'} weight="medium" tone={done ? 'onSolid' : 'text'} style={styles.name}>
+      {title}
+    </Text>
+  );
   return (
     <Press
       role="checkbox"
@@ -70,69 +77,69 @@ export const DutyCard = memo(function DutyCard(props: DutyCardProps): ReactNode 
       onPress={() => void toggle()}
       style={[styles.card, mark, cheering && styles.lifted]}
     >
-      <View>
-        <Bounce level={done ? 1 : 0}>
-          <IconDisc
-            icon={icon}
-            color={done ? person.color : color}
-            size={fit === 'tight' ? target - 12 : Math.max(target - 8, dp(76))}
-          />
-          {!roomy && (
-            <View style={[styles.seal, { borderColor: done ? hue.solid : colors.outline }]}>
-              {done && <Icon icon={Check} tone={person.color} size={dp(22)} />}
-            </View>
-          )}
-        </Bounce>
-        {cheering && !calm && <StarBurst count={9} reach={dp(130)} size={dp(38)} ms={CHEER_MS} />}
-      </View>
-      <View style={styles.words}>
-        <Text size={roomy ? 'body' : 'label'} weight="medium" tone={done ? 'onSolid' : 'text'} lines={3}>
-          {title}
-        </Text>
-        {(time !== null || stars > 1) && (
+      <View style={[styles.line, roomy && styles.spaced]}>
+        <View>
+          <Bounce level={done ? 1 : 0}>
+            <IconDisc
+              icon={icon}
+              color={done ? person.color : color}
+              size={roomy ? Math.max(target - 8, dp(76)) : dp(56)}
+            />
+          </Bounce>
+          {cheering && !calm && <StarBurst count={9} reach={dp(130)} size={dp(38)} ms={CHEER_MS} />}
+        </View>
+        <View style={styles.words}>
+          {roomy && name}
           <View style={styles.details}>
-            {time && <Icon icon={skyAt(time)} tone={tone} size={fonts.caption.fontSize + 2} />}
-            <Text size="caption" tone={tone} weight="medium" grow>
-              {[time && wording.time(time), stars > 1 && (stars > 2 && !roomy ? `★${stars}` : '★'.repeat(stars))]
-                .filter(Boolean)
-                .join(' ')}
-            </Text>
+            {time && (
+              <>
+                <Icon icon={skyAt(time)} tone={tone} size={fonts.caption.fontSize + 2} />
+                <Text size="caption" tone={tone} weight="medium">
+                  {wording.time(time)}
+                </Text>
+              </>
+            )}
+            {roomy && worth}
           </View>
-        )}
+        </View>
+        <View style={[styles.box, roomy && styles.large, done && styles.ticked]}>
+          {done && <Icon icon={Check} tone={person.color} size={roomy ? undefined : dp(26)} />}
+        </View>
       </View>
-      {roomy && (
-        <View style={[styles.box, done && styles.ticked]}>{done && <Icon icon={Check} tone={person.color} />}</View>
+      {!roomy && (
+        <View style={[styles.details, styles.spread]}>
+          {name}
+          {worth}
+        </View>
       )}
     </Press>
   );
 });
 
-const useStyles = themedStyles(({ colors, dp, target }) => {
-  const round = { alignItems: 'center', justifyContent: 'center', borderRadius: target } as const;
-  return {
-    card: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: dp(12),
-      paddingVertical: dp(10),
-      paddingHorizontal: dp(10),
-      borderRadius: dp(20),
-      backgroundColor: colors.surface,
-    },
-    lifted: { zIndex: 1 },
-    words: { flex: 1, minWidth: 0 },
-    details: { flexDirection: 'row', alignItems: 'center', gap: dp(6) },
-    box: { ...round, width: target * 0.66, height: target * 0.66, borderWidth: 3, borderColor: colors.outline },
-    ticked: { borderColor: colors.surface, backgroundColor: colors.surface },
-    seal: {
-      ...round,
-      position: 'absolute',
-      right: -dp(6),
-      bottom: -dp(4),
-      width: dp(28) + 4,
-      height: dp(28) + 4,
-      borderWidth: 2,
-      backgroundColor: colors.surface,
-    },
-  };
-});
+const useStyles = themedStyles(({ colors, dp, target }) => ({
+  card: {
+    justifyContent: 'center',
+    gap: dp(2),
+    padding: dp(10),
+    borderRadius: dp(20),
+    backgroundColor: colors.surface,
+  },
+  lifted: { zIndex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: dp(6) },
+  spaced: { gap: dp(12) },
+  words: { flex: 1, minWidth: 0 },
+  name: { maxWidth: '100%' },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: dp(4) },
+  spread: { justifyContent: 'space-between' },
+  box: {
+    width: dp(36),
+    height: dp(36),
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: target,
+    borderWidth: 3,
+    borderColor: colors.outline,
+  },
+  large: { width: target * 0.66, height: target * 0.66 },
+  ticked: { borderColor: colors.surface, backgroundColor: colors.surface },
+}));

@@ -19,7 +19,7 @@ import { headingProps } from '../../ui/platformProps';
 import { Text } from '../../ui/Text';
 import { themedStyles, useTheme } from '../../ui/theme';
 import { Bounce } from './Bounce';
-import { DutyCard, type Fit } from './DutyCard';
+import { DutyCard } from './DutyCard';
 import { RewardTrack } from './RewardTrack';
 
 interface PersonColumnProps {
@@ -27,12 +27,12 @@ interface PersonColumnProps {
   date: CivilDate;
   /** Everyone's duties on that day. */
   day: { get(): readonly Duty[] };
-  fit: Fit;
+  roomy: boolean;
   onCelebrate: (person: Person) => void;
 }
 
 export const PersonColumn = observer(function PersonColumn(props: PersonColumnProps): ReactNode {
-  const { person, date, day, fit, onCelebrate } = props;
+  const { person, date, day, roomy, onCelebrate } = props;
   const { notices, records } = useBoard();
   const chores = useStore(Chores);
   const { today } = useLocale();
@@ -71,7 +71,7 @@ export const PersonColumn = observer(function PersonColumn(props: PersonColumnPr
       style={[styles.column, { backgroundColor: colors.hues[person.color].tint }]}
     >
       <Row gap="half" style={styles.heading}>
-        <PersonBadge person={person} size={target - (fit === 'roomy' ? 4 : 16)} />
+        <PersonBadge person={person} size={target - (roomy ? 4 : 16)} />
         <Column gap="none" grow>
           <Text weight="bold" lines={1} {...headingProps(2)}>
             {person.name}
@@ -97,7 +97,7 @@ export const PersonColumn = observer(function PersonColumn(props: PersonColumnPr
         </Row>
       )}
       {duties.map(({ personId, ...duty }) => (
-        <DutyCard key={`${date} ${duty.choreId}`} {...duty} person={person} fit={fit} onTick={tick} />
+        <DutyCard key={`${date} ${duty.choreId}`} {...duty} person={person} roomy={roomy} onTick={tick} />
       ))}
       <View style={styles.rest}>
         {duties.length === 0 && <Icon icon={TreePalm} tone={person.color} size={dp(80)} />}
