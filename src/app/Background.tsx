@@ -10,6 +10,7 @@ import { AlarmOverlay, TimersGlance } from '../features/timers';
 import { useBackButton } from './backButton';
 import { Contained } from './Contained';
 import { NoticeBar, QuestionDialog } from './Messages';
+import { NeverIdle } from './NeverIdle';
 import { usePlatformDuties } from './platformDuties';
 
 /** What the slide show says beside its clock. */
@@ -35,7 +36,7 @@ export function Background(): ReactNode {
   usePlatformDuties(board);
   return (
     <>
-      <Contained>
+      <Contained instead={<NeverIdle />}>
         <SlideShowOverlay glance={glance} />
       </Contained>
       <Contained>

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { MINUTE_MS } from '../domain/dates';
-import { Boundary } from './Boundary';
+import { Boundary } from '../ui/Boundary';
 
 function RetryLater({ retry, children }: { retry: () => void; children: ReactNode }): ReactNode {
   useEffect(() => {

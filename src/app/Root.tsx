@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Board } from '../board/board';
 import { BoardContext, useBoard, useStore } from '../board/context';
 import { ActivityContext, KeyboardContext } from '../ui/activity';
+import { Boundary } from '../ui/Boundary';
 import { LayerHost } from '../ui/Layers';
 import { loadable } from '../ui/loadable';
 import { LocaleContext } from '../ui/locale';
@@ -11,7 +12,6 @@ import { GoContext } from '../ui/navigation';
 import { ThemeContext, themeFor } from '../ui/theme';
 import type { Viewport } from '../ui/viewport.types';
 import { Window } from '../ui/Window';
-import { Boundary } from './Boundary';
 import { Home } from './home/Home';
 import { Navigator, Router } from './router';
 

@@ -2,6 +2,7 @@ import { observable, runInAction } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { createContext, useContext, useDeferredValue, useId, useLayoutEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Boundary } from './Boundary';
 import { coveredProps } from './platformProps';
 
 /** From the bottom up. Screens lie under them all. */
@@ -16,8 +17,12 @@ interface LayerProps {
   children: ReactNode;
 }
 
-export class LayerStack {
-  readonly layers = observable.map<string, LayerProps>(undefined, { deep: false });
+interface Raised extends LayerProps {
+  onCrash: (error: unknown) => void;
+}
+
+class LayerStack {
+  readonly layers = observable.map<string, Raised>(undefined, { deep: false });
 
   /** The highest level wins, and within a level the latest. */
   top(): [string, LayerProps] | undefined {
@@ -39,8 +44,12 @@ export const useLayers = (): LayerStack => useContext(StackContext);
 export function Layer(props: LayerProps): ReactNode {
   const { layers } = useLayers();
   const id = useId();
-  useLayoutEffect(() => runInAction(() => void layers.set(id, props)));
+  const [crash, setCrash] = useState<{ error: unknown } | null>(null);
+  const onCrash = (error: unknown): void => setCrash({ error });
+  useLayoutEffect(() => runInAction(() => void layers.set(id, { ...props, onCrash })));
   useLayoutEffect(() => () => runInAction(() => void layers.delete(id)), [layers, id]);
+  // The children are drawn by the host, but their crash belongs to the boundary around this.
+  if (crash) throw crash.error;
   return null;
 }
 
@@ -60,14 +69,16 @@ const Stacked = observer(function Stacked({ screens }: Pick<HostProps, 'screens'
       <View style={styles.fill} {...coveredProps(covered)}>
         {screens}
       </View>
-      {[...stack.layers].map(([id, { level, onBack, children }]) => (
+      {[...stack.layers].map(([id, { level, onBack, onCrash, children }]) => (
         <View
           key={id}
           onAccessibilityEscape={onBack}
           style={[StyleSheet.absoluteFill, { zIndex: LEVELS[level] }]}
           {...coveredProps(id !== top)}
         >
-          {children}
+          <Boundary fallback={() => null} onCrash={onCrash}>
+            {children}
+          </Boundary>
         </View>
       ))}
     </>

@@ -2,6 +2,7 @@ import { Component, type ReactNode } from 'react';
 
 interface BoundaryProps {
   fallback: (reset: () => void) => ReactNode;
+  onCrash?: (error: unknown) => void;
   children: ReactNode;
 }
 
@@ -11,6 +12,10 @@ export class Boundary extends Component<BoundaryProps, { crashed: boolean }> {
 
   static getDerivedStateFromError(): { crashed: boolean } {
     return { crashed: true };
+  }
+
+  override componentDidCatch(error: unknown): void {
+    this.props.onCrash?.(error);
   }
 
   private readonly reset = (): void => this.setState({ crashed: false });
