@@ -16,6 +16,9 @@ export const MINUTE_MS = 60_000;
 export const DAY_MINUTES = 1440;
 export const DAY_MS = DAY_MINUTES * MINUTE_MS;
 
+/** For a day and month that have no year: it has a 29 February. Birthdays with no birth year are stored in it. */
+export const LEAP_YEAR = 2000;
+
 const DATE = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 const TIME = /^([01]\d|2[0-3]):[0-5]\d$/;
 
@@ -62,6 +65,8 @@ export function fromDay(dayNumber: DayNumber): CivilDate {
   const { year, month, day } = partsOfDay(dayNumber);
   return dateOf(year, month, day);
 }
+
+export const LAST_DAY = toDay('9999-12-31');
 
 export const addDays = (date: CivilDate, days: number): CivilDate => fromDay(toDay(date) + days);
 

@@ -49,6 +49,8 @@ export function wallClockAt(instant: number, zone: string): WallClock {
 /** Minutes since 1970 began: on a zone's wall clock, or for an instant on the clock of UTC. */
 export type Minutes = number;
 
+export const wallMinutes = (date: CivilDate, time: WallTime): Minutes => toDay(date) * DAY_MINUTES + minutesOf(time);
+
 export const UTC = 'UTC';
 
 const known = new Map<string, boolean>([[UTC, true]]);
@@ -78,7 +80,7 @@ const stretches = new Map<string, Map<number, Stretch>>();
 
 function askOffset(instant: Minutes, zone: string): number {
   const { date, time } = wallClockAt(instant * MINUTE_MS, zone);
-  return toDay(date) * DAY_MINUTES + minutesOf(time) - instant;
+  return wallMinutes(date, time) - instant;
 }
 
 function measure(index: number, zone: string, measured: Map<number, Stretch>): Stretch {
@@ -122,4 +124,7 @@ export function inZone(wall: Minutes, from: string, to: string): Minutes {
 
 export const dayOfMinutes = (minutes: Minutes): number => Math.floor(minutes / DAY_MINUTES);
 
-export const timeOfMinutes = (minutes: Minutes): WallTime => timeOf(minutes - dayOfMinutes(minutes) * DAY_MINUTES);
+/** Minutes since midnight. */
+export const timeIn = (wall: Minutes): number => wall - dayOfMinutes(wall) * DAY_MINUTES;
+
+export const timeOfMinutes = (minutes: Minutes): WallTime => timeOf(timeIn(minutes));

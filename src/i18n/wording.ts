@@ -24,6 +24,9 @@ const STYLES = {
 
 export type DateStyle = keyof typeof STYLES;
 
+export const AM = 'AM';
+export const PM = 'PM';
+
 const formats = new Map<string, Intl.DateTimeFormat>();
 
 /** Dates in the device's locale, and times on the family's choice of clock. */
@@ -57,7 +60,7 @@ export class Wording {
   clock(time: WallTime): { digits: string; period: string } {
     if (this.use24h) return { digits: time, period: '' };
     const hour = +time.slice(0, 2);
-    return { digits: `${hour % 12 || 12}${time.slice(2)}`, period: hour < 12 ? 'AM' : 'PM' };
+    return { digits: `${hour % 12 || 12}${time.slice(2)}`, period: hour < 12 ? AM : PM };
   }
 
   time(time: WallTime): string {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Person } from '../domain/records/people';
+import { toggled } from '../domain/toggled';
 import { Row } from './Box';
 import { Chip } from './Choice';
 import { Field } from './Field';
@@ -18,8 +19,7 @@ interface PeoplePickerProps {
 }
 
 export function PeoplePicker({ label, people, chosen, onChange, single, children }: PeoplePickerProps): ReactNode {
-  const toggle = (id: string): void =>
-    onChange(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...(single ? [] : chosen), id]);
+  const toggle = (id: string): void => onChange(single && !chosen.includes(id) ? [id] : toggled(chosen, id));
   return (
     <Field label={label}>
       <Row gap="half" wrap role="group" aria-label={label}>

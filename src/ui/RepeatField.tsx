@@ -1,7 +1,7 @@
 import RepeatIcon from 'lucide-react-native/icons/repeat';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { parseRule, type Frequency } from '../domain/calendar/rule';
+import { ruleOf, type Frequency } from '../domain/calendar/rule';
 import type { CivilDate } from '../domain/dates';
 import { newRepeat, repeatOf, ruleFor, type Repeat } from '../domain/events/repeats';
 import { words } from '../i18n/en/common';
@@ -9,6 +9,7 @@ import { describeRule, repeatWords as say } from '../i18n/en/repeats';
 import { Button } from './Button';
 import { Choice } from './Choice';
 import { Dialog } from './Dialog';
+import { DialogActions } from './DialogActions';
 import { LiveText } from './LiveText';
 import { useLocale } from './locale';
 import { PickerField } from './PickerField';
@@ -44,7 +45,7 @@ function RepeatDialog(props: RepeatFieldProps & { onClose: () => void }): ReactN
   const { wording, weekStart } = useLocale();
   const { portrait } = useTheme();
   const styles = useStyles();
-  const given = rrule === null ? null : parseRule(rrule);
+  const given = ruleOf({ rrule });
   const [edited, setEdited] = useState(given ? null : newRepeat('WEEKLY', start, weekStart));
   const repeat = edited ?? repeatOf(rrule, start);
   // A rule that has only been looked at keeps its own text.
@@ -59,11 +60,9 @@ function RepeatDialog(props: RepeatFieldProps & { onClose: () => void }): ReactN
     onClose();
   };
   const actions = (
-    <>
-      <Button grow label={words.cancel} onPress={onClose} />
+    <DialogActions onCancel={onClose} confirm={words.done} onConfirm={finish(chosen)}>
       {!required && <Button grow label={say.never} onPress={finish(null)} />}
-      <Button grow kind="primary" label={words.done} onPress={finish(chosen)} />
-    </>
+    </DialogActions>
   );
   return (
     <Dialog wide={!portrait} title={label} onClose={onClose} actions={actions}>

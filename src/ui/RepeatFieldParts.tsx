@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { parseRule } from '../domain/calendar/rule';
 import { addMonths, type CivilDate } from '../domain/dates';
 import { REPEAT_LIMITS, landingsFor, ruleFor, type Repeat } from '../domain/events/repeats';
+import { toggled } from '../domain/toggled';
 import { describeDays, repeatWords as say } from '../i18n/en/repeats';
 import { Row } from './Box';
 import { Chip, Choice } from './Choice';
@@ -38,7 +39,7 @@ export function RepeatDays(props: PartProps): ReactNode {
 function Weekdays({ repeat: { weekdays }, onChange }: PartProps): ReactNode {
   const { wording, weekStart } = useLocale();
   function toggle(weekday: number): void {
-    const next = weekdays.includes(weekday) ? weekdays.filter((other) => other !== weekday) : [...weekdays, weekday];
+    const next = toggled(weekdays, weekday);
     if (next.length > 0) onChange({ weekdays: next });
   }
   return (

@@ -6,10 +6,12 @@ import { StyleSheet } from 'react-native';
 import { DAY_MINUTES, minutesOf, timeOf, twoDigits, type WallTime } from '../domain/dates';
 import { words } from '../i18n/en/common';
 import { pickerWords } from '../i18n/en/pickers';
+import { AM, PM } from '../i18n/wording';
 import { Row } from './Box';
 import { Button } from './Button';
 import { Chip, Choice } from './Choice';
 import { Dialog } from './Dialog';
+import { DialogActions } from './DialogActions';
 import { Field } from './Field';
 import { Grid } from './Grid';
 import { LiveText } from './LiveText';
@@ -31,8 +33,8 @@ interface TimeFieldProps {
 
 const TWELVE = Array.from({ length: 12 }, (_, index) => index);
 const PERIODS = [
-  { value: 0, label: 'AM' },
-  { value: 12, label: 'PM' },
+  { value: 0, label: AM },
+  { value: 12, label: PM },
 ];
 
 export function TimeField({ grow, ...props }: TimeFieldProps): ReactNode {
@@ -71,11 +73,9 @@ function TimeDialog({
     onClose();
   };
   const actions = (
-    <>
-      <Button grow label={words.cancel} onPress={onClose} />
+    <DialogActions onCancel={onClose} confirm={words.done} onConfirm={finish(() => onChange(timeOf(minutes)))}>
       {onClear && <Button grow label={pickerWords.noTime} onPress={finish(onClear)} />}
-      <Button grow kind="primary" label={words.done} onPress={finish(() => onChange(timeOf(minutes)))} />
-    </>
+    </DialogActions>
   );
   return (
     <Dialog wide={!portrait} title={label} onClose={onClose} actions={actions}>

@@ -1,4 +1,13 @@
-import { DAY_MINUTES, fromDay, minutesOf, toDay, type CivilDate, type DayNumber, type WallTime } from '../dates';
+import {
+  DAY_MINUTES,
+  LAST_DAY,
+  fromDay,
+  minutesOf,
+  toDay,
+  type CivilDate,
+  type DayNumber,
+  type WallTime,
+} from '../dates';
 import type { EventRecord } from '../records/calendar';
 import { dayOfMinutes, inZone, isZone, timeOfMinutes } from '../zones';
 import { ruleDays, ruleOf } from './rule';
@@ -126,7 +135,6 @@ interface Window {
   readonly latest: CivilDate;
 }
 
-const LAST_DAY = toDay('9999-12-31');
 let recent: { from: CivilDate; to: CivilDate; window: Window } | undefined;
 
 /** `nextOccurrence` is asked about one window for event after event, so the last window is kept. */

@@ -1,10 +1,10 @@
 import { ruleDays, ruleOf } from '../calendar/rule';
-import { DAY_MINUTES, addDays, addMonths, daysBetween, fromDay, minutesOf, partsOf, toDay } from '../dates';
+import { addDays, addMonths, daysBetween, fromDay, minutesOf, partsOf, toDay } from '../dates';
 import type { CivilDate, WallTime } from '../dates';
 import { IMPORT_LIMITS } from '../exchange/incoming';
 import type { EventRecord } from '../records/calendar';
 import { checkText, isLongerThan, oneLine, type TextProblem } from '../text';
-import { dayOfMinutes, inZone, isZone, timeOfMinutes, type Minutes } from '../zones';
+import { dayOfMinutes, inZone, isZone, timeOfMinutes, wallMinutes, type Minutes } from '../zones';
 import { birthdayFields } from './birthday';
 import { reanchored } from './repeats';
 
@@ -59,8 +59,6 @@ export const newDraft = (date: CivilDate, kind: EventDraft['kind'] = 'event'): E
   schoolHoliday: false,
   skipsHolidays: false,
 });
-
-export const wallMinutes = (date: CivilDate, time: WallTime): Minutes => toDay(date) * DAY_MINUTES + minutesOf(time);
 
 /** The same timing with its start and end passed through `move`. */
 function retimed<T extends Timing>(timing: T, move: (wall: Minutes) => Minutes): T {

@@ -1,4 +1,5 @@
-import { formatRule, makeRule, parseRule, type Frequency, type Rule } from '../calendar/rule';
+import { formatRule, makeRule, ruleOf, type Frequency, type Rule } from '../calendar/rule';
+import { namesDays } from '../calendar/rulePeriods';
 import { daysInMonth, partsOf, weekdayOf, type CivilDate } from '../dates';
 
 /** How a monthly or yearly repeat finds its day: the 10th, the last day, the second Wednesday, the last Wednesday. */
@@ -62,8 +63,7 @@ export const yearlyRule = (start: CivilDate): string => ruleFor(newRepeat('YEARL
 /** The rule with the days that it takes from its start written out, so that two spellings of it compare equal. */
 export function spelledOut(rule: Rule, start: CivilDate): Rule {
   const { month, day } = partsOf(start);
-  const named = rule.byDay.length + rule.byMonthDay.length + rule.byYearDay.length + rule.byWeekNo.length > 0;
-  if (named || rule.freq === 'DAILY') return rule;
+  if (namesDays(rule) || rule.freq === 'DAILY') return rule;
   if (rule.freq === 'WEEKLY') return { ...rule, byDay: [{ weekday: weekdayOf(start), nth: 0 }] };
   const byMonth = rule.freq === 'YEARLY' && rule.byMonth.length === 0 ? [month] : rule.byMonth;
   return { ...rule, byMonth, byMonthDay: [day] };
@@ -71,7 +71,7 @@ export function spelledOut(rule: Rule, start: CivilDate): Rule {
 
 /** Equal for rules that pick the same days, wherever they end. */
 export function patternOf(rrule: string | null, start: CivilDate): string | null {
-  const parsed = rrule === null ? null : parseRule(rrule);
+  const parsed = ruleOf({ rrule });
   if (!parsed) return null;
   const rule = spelledOut(parsed, start);
   const byDay = [...rule.byDay].sort((a, b) => a.weekday - b.weekday);
@@ -81,7 +81,7 @@ export function patternOf(rrule: string | null, start: CivilDate): string | null
 
 /** Null when there is no rule, or it says more than a Repeat can. */
 export function repeatOf(rrule: string | null, start: CivilDate): Repeat | null {
-  const rule = rrule === null ? null : parseRule(rrule);
+  const rule = ruleOf({ rrule });
   if (!rule) return null;
   const { freq, interval, count, until, weekStart, byDay } = rule;
   const plain = { ...newRepeat(freq, start, weekStart), interval, count, until };

@@ -1,26 +1,23 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { dateOf } from '../dates';
+import { birthdayFields } from '../events/birthday';
 import type { EventRecord } from '../records/calendar';
 import { firstCharacters, matchKey } from '../text';
 import { IMPORT_LIMITS, SOURCE_DEFAULTS, blankEvent, type Birthday } from './incoming';
-
-/** A leap year, so that 29 February has a first date. */
-const YEAR_WHEN_UNKNOWN = 2000;
 
 const looksOf = ({ title, date }: EventRecord): string => `${date.slice(5)} ${matchKey(title)}`;
 
 /** The id comes from the name and day, so a birthday renamed to "Gran" on the board is still known next time. */
 export function birthdayEvent({ name, month, day, year }: Birthday, now: number): EventRecord {
   const title = firstCharacters(name, IMPORT_LIMITS.title);
+  const born = birthdayFields(day, month, year);
   const event: EventRecord = {
-    ...blankEvent('', { ...SOURCE_DEFAULTS, title, date: dateOf(year ?? YEAR_WHEN_UNKNOWN, month, day) }, now),
+    ...blankEvent('', { ...SOURCE_DEFAULTS, title, date: born.date }, now),
+    ...born,
     kind: 'birthday',
     allDay: true,
-    birthYear: year,
     color: 'pink',
     note: title === name ? null : firstCharacters(name, IMPORT_LIMITS.note),
-    rrule: month === 2 && day === 29 ? 'FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=-1' : 'FREQ=YEARLY',
   };
   const bytes = new Uint8Array(Uint16Array.from(looksOf(event).split(''), (unit) => unit.charCodeAt(0)).buffer);
   return { ...event, id: bytesToHex(sha256(bytes)).slice(0, 16) };

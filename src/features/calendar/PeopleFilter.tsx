@@ -1,6 +1,7 @@
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import type { Person } from '../../domain/records/people';
+import { toggled } from '../../domain/toggled';
 import { calendarWords as say } from '../../i18n/en/calendar';
 import { words } from '../../i18n/en/common';
 import { Row } from '../../ui/Box';
@@ -30,14 +31,13 @@ export function PeopleFilter({ people, chosen, onChange }: PeopleFilterProps): R
       <Row gap="none" role="group" aria-label={say.filter}>
         {people.map((person) => {
           const on = chosen.includes(person.id);
-          const toggle = (): void => onChange(on ? chosen.filter((id) => id !== person.id) : [...chosen, person.id]);
           return (
             <Press
               key={person.id}
               role="checkbox"
               label={person.name}
               aria-checked={on}
-              onPress={toggle}
+              onPress={() => onChange(toggled(chosen, person.id))}
               style={[styles.person, on && styles.on]}
             >
               <PersonBadge person={person} size={target - (on || chosen.length === 0 ? 14 : 28)} />

@@ -14,6 +14,7 @@ import { exchangeWords as say } from '../../i18n/en/exchange';
 import { Card, Column, Row } from '../../ui/Box';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
+import { DialogActions } from '../../ui/DialogActions';
 import { Empty } from '../../ui/Empty';
 import { Icon } from '../../ui/Icon';
 import { useLocale } from '../../ui/locale';
@@ -31,12 +32,7 @@ function CalendarEditor({ calendar, onClose }: { calendar: CalendarRecord; onClo
   async function save(): Promise<void> {
     if ((await calendars.change(calendar.id, draft)).ok) onClose();
   }
-  const actions = (
-    <>
-      <Button grow label={words.cancel} onPress={onClose} />
-      <Button grow kind="primary" label={words.save} onPress={save} />
-    </>
-  );
+  const actions = <DialogActions onCancel={onClose} confirm={words.save} onConfirm={save} />;
   return (
     <Dialog title={say.editCalendar} onClose={onClose} actions={actions}>
       <CalendarFields draft={draft} onChange={(change) => setDraft({ ...draft, ...change })} />

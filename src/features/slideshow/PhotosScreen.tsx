@@ -7,6 +7,7 @@ import { useBoard, useStore } from '../../board/context';
 import { Album } from '../../board/slideshow/album';
 import { Show } from '../../board/slideshow/show';
 import type { Photo } from '../../domain/records/photos';
+import { toggled } from '../../domain/toggled';
 import { words } from '../../i18n/en/common';
 import { photoWords as say } from '../../i18n/en/photos';
 import { Button } from '../../ui/Button';
@@ -28,10 +29,7 @@ export const PhotosScreen = observer(function PhotosScreen(): ReactNode {
   // Safari opens a picker only straight after a tap, so the code is loaded beforehand.
   useEffect(() => void board.use('photos', () => {}), [board]);
 
-  const toggle = useCallback(
-    (id: string) => setTicked((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id])),
-    [],
-  );
+  const toggle = useCallback((id: string) => setTicked((ids) => toggled(ids, id)), []);
   const draw = useCallback(
     ({ item, index }: { item: Photo; index: number }): ReactElement => (
       <PhotoCell photo={item} index={index} ticked={ticked.includes(item.id)} onToggle={toggle} />

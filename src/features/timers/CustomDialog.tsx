@@ -3,11 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { useDraft, useStore } from '../../board/context';
 import { TimerControls } from '../../board/timers/controls';
 import { typedParts, typedSeconds } from '../../domain/timers';
-import { words } from '../../i18n/en/common';
 import { timerWords as say } from '../../i18n/en/timers';
 import { Column, Row } from '../../ui/Box';
-import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
+import { DialogActions } from '../../ui/DialogActions';
 import { Keypad } from '../../ui/Keypad';
 import { Problem, Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
@@ -80,12 +79,7 @@ export function CustomDialog({ onClose }: { onClose: () => void }): ReactNode {
       onChange={edit(setLabel)}
     />
   );
-  const actions = (
-    <>
-      <Button grow label={words.cancel} onPress={onClose} />
-      <Button grow kind="primary" icon={Play} label={say.start} onPress={start} />
-    </>
-  );
+  const actions = <DialogActions onCancel={onClose} confirm={say.start} icon={Play} onConfirm={start} />;
   return (
     <Dialog wide={!portrait} title={say.customTitle} onClose={onClose} actions={actions}>
       {portrait ? (

@@ -4,8 +4,8 @@ import { TimerControls } from '../../board/timers/controls';
 import type { Timer } from '../../domain/records/timers';
 import { words } from '../../i18n/en/common';
 import { timerWords as say } from '../../i18n/en/timers';
-import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
+import { DialogActions } from '../../ui/DialogActions';
 import { TextField } from '../../ui/TextField';
 import { useOnce } from '../../ui/useOnce';
 import { refusalIn } from './refusals';
@@ -20,12 +20,7 @@ export function LabelDialog({ timer, onClose }: { timer: Timer; onClose: () => v
     if (outcome.ok) onClose();
     else setRefused(refusalIn(outcome));
   });
-  const actions = (
-    <>
-      <Button grow label={words.cancel} onPress={onClose} />
-      <Button grow kind="primary" label={words.save} onPress={save} />
-    </>
-  );
+  const actions = <DialogActions onCancel={onClose} confirm={words.save} onConfirm={save} />;
   return (
     <Dialog hasField title={say.labelTitle} onClose={onClose} actions={actions}>
       <TextField

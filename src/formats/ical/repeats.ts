@@ -1,9 +1,9 @@
 import { parseRule, ruleDays, type Rule } from '../../domain/calendar/rule';
-import { DAY_MINUTES, fromDay, partsOfDay, type DayNumber } from '../../domain/dates';
+import { DAY_MINUTES, LAST_DAY, fromDay, partsOfDay, type DayNumber } from '../../domain/dates';
 import { IMPORT_LIMITS } from '../../domain/exchange/incoming';
-import { dayOfMinutes, type Minutes } from '../../domain/zones';
+import { dayOfMinutes, timeIn, type Minutes } from '../../domain/zones';
 import { Unreadable, readStamp, type Stamp } from './stamps';
-import { dayMeant, timeIn, type Reading, type Timing } from './timing';
+import { dayMeant, type Reading, type Timing } from './timing';
 
 /** Puts a stamp on the series' own clock. */
 export type OnClock = (stamp: Stamp) => Minutes;
@@ -16,7 +16,6 @@ export interface Repeat {
 }
 
 const PER_DAY: Record<string, number | undefined> = { HOURLY: 24, MINUTELY: DAY_MINUTES };
-const LAST_DAY = 2_932_896;
 
 function partsOf(text: string): Map<string, string> {
   const pairs = text

@@ -1,10 +1,11 @@
 import { ruleDays, type Rule } from '../../domain/calendar/rule';
+import { readsDates } from '../../domain/calendar/rulePeriods';
 import { DAY_MINUTES, fromDay, toDay, type DayNumber } from '../../domain/dates';
-import { dayOfMinutes } from '../../domain/zones';
+import { dayOfMinutes, timeIn } from '../../domain/zones';
 import { lineOf, linesOf, textOf, type Component } from '../contentLines';
 import { readRepeats, writtenOut, type OnClock } from './repeats';
 import { itemsOf, readStamp, stampOf, type Stamp } from './stamps';
-import { dayMeant, spanOf, timeIn, timingOf, type Reading, type Timing } from './timing';
+import { dayMeant, spanOf, timingOf, type Reading, type Timing } from './timing';
 
 /** What becomes one event on the board. A file's series needs several when its times of day or lengths differ. */
 export interface Piece extends Timing {
@@ -210,8 +211,7 @@ export function ownDays(piece: Piece, from: DayNumber, to: DayNumber, limit?: nu
 
 /** The rule for a piece's occurrences from `first` on, each some days later. Null if no rule can say that. */
 function shiftedRule(piece: Piece, rule: Rule, first: DayNumber, days: number): Rule | null {
-  const byDates = rule.byMonth.length + rule.byMonthDay.length + rule.byYearDay.length + rule.byWeekNo.length > 0;
-  if (days !== 0 && (byDates || rule.freq === 'MONTHLY' || rule.freq === 'YEARLY')) return null;
+  if (days !== 0 && (readsDates(rule) || rule.freq === 'MONTHLY' || rule.freq === 'YEARLY')) return null;
   const turned = (weekday: number): number => (((weekday + days) % 7) + 7) % 7;
   return {
     ...rule,

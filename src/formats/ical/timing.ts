@@ -1,6 +1,6 @@
 import { DAY_MINUTES, type DayNumber } from '../../domain/dates';
 import type { Altered } from '../../domain/exchange/incoming';
-import { UTC, dayOfMinutes, inZone, type Minutes } from '../../domain/zones';
+import { UTC, dayOfMinutes, inZone, timeIn, type Minutes } from '../../domain/zones';
 import { lineOf, textOf, type Component } from '../contentLines';
 import type { FileZones } from './fileZones';
 import { Unreadable, readDuration, stampOf, type Stamp } from './stamps';
@@ -27,8 +27,6 @@ export interface Span {
   readonly end: Stamp | null;
   readonly duration: string;
 }
-
-export const timeIn = (wall: Minutes): number => wall - dayOfMinutes(wall) * DAY_MINUTES;
 
 export function spanOf(event: Component): Span {
   const start = stampOf(lineOf(event, 'DTSTART')) ?? stampOf(lineOf(event, 'RECURRENCE-ID'));

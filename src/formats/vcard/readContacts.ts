@@ -1,4 +1,4 @@
-import { dateOf, isDate } from '../../domain/dates';
+import { LEAP_YEAR, dateOf, isDate } from '../../domain/dates';
 import { RefusedFile, type Birthday, type Contacts, type Remark, type Steps } from '../../domain/exchange/incoming';
 import { oneLine } from '../../domain/text';
 import { decoded, hasBadLetters, lineOf, linesOf, readComponents, textOf, unescaped } from '../contentLines';
@@ -15,7 +15,7 @@ function readBirthday(line: Line, thisYear: number): Omit<Birthday, 'name'> | nu
   const [given, month, day] = [Number(match[1] ?? 0), Number(match[2]), Number(match[3])];
   const known = given > LAST_PLACEHOLDER_YEAR && given !== Number(line.params['X-APPLE-OMIT-YEAR']);
   if (given > thisYear && known) return null;
-  return isDate(dateOf(known ? given : 2000, month, day)) ? { month, day, year: known ? given : null } : null;
+  return isDate(dateOf(known ? given : LEAP_YEAR, month, day)) ? { month, day, year: known ? given : null } : null;
 }
 
 function partsOf(card: Component, name: string): string[] {

@@ -1,5 +1,5 @@
-import { parseRule, type Frequency, type Rule } from '../../domain/calendar/rule';
-import { dateOf, type CivilDate } from '../../domain/dates';
+import { ruleOf, type Frequency, type Rule } from '../../domain/calendar/rule';
+import { LEAP_YEAR, dateOf, type CivilDate } from '../../domain/dates';
 import { spelledOut } from '../../domain/events/repeats';
 import type { Wording } from '../wording';
 import { count } from './common';
@@ -43,7 +43,7 @@ export function describeDays(given: Rule, start: CivilDate, wording: Wording): s
     return orLast ? `the ${ordinal(Math.max(...byMonthDay))} (or the last day)` : null;
   }
   if (byMonth.length === 1 && byMonthDay.length === 1 && date > 0)
-    return wording.date(dateOf(2000, byMonth[0] ?? 1, date), 'dayMonth');
+    return wording.date(dateOf(LEAP_YEAR, byMonth[0] ?? 1, date), 'dayMonth');
   const weekdays = [...byDay].sort((a, b) => ((a.weekday + 6) % 7) - ((b.weekday + 6) % 7));
   const days = listed([
     ...weekdays.map(({ weekday, nth }) => (nth ? `the ${place(nth)} ` : '') + wording.weekday(weekday)),
@@ -65,7 +65,7 @@ function describePattern(rule: Rule, start: CivilDate, wording: Wording): string
 
 /** "Every 2 weeks on Monday and Thursday, until 5 June 2027". */
 export function describeRule(rrule: string | null, start: CivilDate, wording: Wording): string {
-  const rule = rrule === null ? null : parseRule(rrule);
+  const rule = ruleOf({ rrule });
   if (!rule) return repeatWords.never;
   const parts = [describePattern(rule, start, wording)];
   if (rule.count !== null) parts.push(rule.count === 1 ? 'once' : count(rule.count, 'time'));

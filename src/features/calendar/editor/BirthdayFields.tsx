@@ -1,7 +1,7 @@
 import Baby from 'lucide-react-native/icons/baby';
 import Cake from 'lucide-react-native/icons/cake';
 import { useState, type ReactNode } from 'react';
-import { dateOf, daysInMonth, partsOf, type CivilDate } from '../../../domain/dates';
+import { LEAP_YEAR, dateOf, daysInMonth, partsOf, type CivilDate } from '../../../domain/dates';
 import { birthdayFields } from '../../../domain/events/birthday';
 import { checkBirthYear, withDate, type EventProblem } from '../../../domain/events/drafts';
 import { words } from '../../../i18n/en/common';
@@ -9,6 +9,7 @@ import { editorWords as say } from '../../../i18n/en/eventEditor';
 import { Button } from '../../../ui/Button';
 import { Chip } from '../../../ui/Choice';
 import { Dialog } from '../../../ui/Dialog';
+import { DialogActions } from '../../../ui/DialogActions';
 import { Field } from '../../../ui/Field';
 import { Grid } from '../../../ui/Grid';
 import { Keypad } from '../../../ui/Keypad';
@@ -20,7 +21,6 @@ import { Problem, Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme';
 import { problemWith, type FieldsProps } from './fields';
 
-const LEAP_YEAR = 2000;
 const CELL = { minWidth: 0, paddingHorizontal: 0 };
 const upTo = (last: number): number[] => Array.from({ length: last }, (_, index) => index + 1);
 
@@ -43,12 +43,7 @@ function DayDialog({ value, onChange, onClose }: DialogProps<CivilDate>): ReactN
     onChange(birthdayFields(chosen, month, was.year).date);
     onClose();
   }
-  const actions = (
-    <>
-      <Button grow label={words.cancel} onPress={onClose} />
-      <Button grow kind="primary" label={words.done} onPress={done} />
-    </>
-  );
+  const actions = <DialogActions onCancel={onClose} confirm={words.done} onConfirm={done} />;
   return (
     <Dialog
       wide={!portrait}
@@ -108,11 +103,9 @@ function YearDialog({ value, onChange, onClose }: DialogProps<number | null>): R
     setProblem(null);
   }
   const actions = (
-    <>
-      <Button grow label={words.cancel} onPress={onClose} />
+    <DialogActions onCancel={onClose} confirm={words.done} onConfirm={() => finish(digits ? +digits : null)}>
       <Button grow label={say.noYear} onPress={() => finish(null)} />
-      <Button grow kind="primary" label={words.done} onPress={() => finish(digits ? +digits : null)} />
-    </>
+    </DialogActions>
   );
   return (
     <Dialog title={say.birthYear} onClose={onClose} actions={actions}>
