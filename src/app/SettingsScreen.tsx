@@ -3,7 +3,7 @@ import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import Tablet from 'lucide-react-native/icons/tablet';
 import { type ComponentType, type ReactNode } from 'react';
 import { AboutSettings } from '../features/about';
-import { DateTimeSettings, ThemeSettings } from '../features/appearance';
+import { DateTimeSettings, ScreenSettings, ThemeSettings } from '../features/appearance';
 import { ChoresSettings } from '../features/chores';
 import { DinnersSettings } from '../features/dinners';
 import { DoorSettings } from '../features/door';
@@ -39,6 +39,7 @@ function SettingsScreen(): ReactNode {
           <DateTimeSettings />
           <SafetySettings />
           <Section title={say.tablet} icon={Tablet}>
+            <ScreenSettings />
             <SoundSettings />
             <AboutSettings />
           </Section>

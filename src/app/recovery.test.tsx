@@ -1,7 +1,7 @@
 import { control, openApp, press, screen, wait } from '../../test/app';
 
 jest.mock('../features/appearance', () => ({
-  DateTimeSettings: () => null,
+  ...jest.requireActual('../features/appearance'),
   ThemeSettings() {
     throw new Error('Broken screen');
   },

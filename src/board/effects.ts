@@ -1,7 +1,8 @@
 import type { Board } from './board';
 import { startCalendarEffects } from './calendar/effects';
-import { startDoorEffects } from './door/effects';
+import { Door } from './door/door';
 import { startSafetyEffects } from './safety/effects';
+import { Display } from './screen/display';
 import { startSlideshowEffects } from './slideshow/effects';
 import { startTimersEffects } from './timers/effects';
 
@@ -9,8 +10,9 @@ import { startTimersEffects } from './timers/effects';
 export function startEffects(board: Board): void {
   board.presence.start();
   startTimersEffects(board);
+  board.get(Display).start();
   startSlideshowEffects(board);
-  startDoorEffects(board);
+  board.get(Door).follow();
   startCalendarEffects(board);
   startSafetyEffects(board);
 }

@@ -1,6 +1,6 @@
 import { makeObservable, observableRef, reaction, runInAction } from 'mobx';
 import type { Screen } from '../../device/screen/types';
-import { timerWords as say } from '../../i18n/en/timers';
+import { screenWords as say } from '../../i18n/en/screen';
 import type { Board } from '../board';
 
 /** Keeps the screen awake and filled. */

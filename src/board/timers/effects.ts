@@ -1,7 +1,6 @@
 import { reaction } from 'mobx';
 import { isRunning } from '../../domain/timers';
 import type { Board } from '../board';
-import { Display } from '../screen/display';
 import { keepAlerts } from './alerts';
 import { Hearing } from './hearing';
 import { Tabs } from '../tabs';
@@ -65,5 +64,4 @@ export function startTimersEffects(board: Board): void {
   keepRinging(board);
   keepAlerts(board);
   keepListening(board);
-  board.get(Display).start();
 }

@@ -1,1 +1,2 @@
 export { DateTimeSettings, ThemeSettings } from './AppearanceSettings';
+export { ScreenSettings } from './ScreenSettings';

@@ -1,5 +1,6 @@
 import { MOST_TIMERS, TIMER_LABEL_LIMIT, type TimerProblem } from '../../domain/timers';
 import { count, words } from './common';
+import { screenWords } from './screen';
 
 function ago(seconds: number): string {
   if (seconds < 60) return count(seconds, 'second');
@@ -54,19 +55,9 @@ export const timerWords = {
     testSound: 'Test sound',
     allowAlerts: 'Allow notifications',
     openSettings: words.openSettings,
-    keepAwake: 'Keep screen awake',
+    keepAwake: screenWords.keepAwake,
   },
   lockedNote: 'While the screen is locked, silent mode and Do Not Disturb can mute a timer.',
   testSoundDetail: 'Plays the timer’s alarm once.',
   testSoundPlayed: 'The alarm is playing. If it is too quiet, turn the volume up now.',
-  keepAwakeDetail: {
-    done: 'The board stays on while the app is open.',
-    needsHttps: 'A browser can do this only over https. Turn off auto-lock in this device’s settings instead.',
-    unsupported: 'This browser cannot do this. Turn off auto-lock in this device’s settings instead.',
-    refused: 'The browser refused, perhaps to save battery. Turn off battery saving, or auto-lock.',
-    failed: words.capabilityFailed.screen,
-  },
-  fullScreen: 'Full screen',
-  fullScreenDetail: 'Hides the browser’s bars.',
-  fullScreenRefused: 'This browser would not fill the screen. Add the board to the Home Screen instead.',
 };
