@@ -2,7 +2,7 @@ import { twoDigits } from './dates';
 import type { Timer } from './records/timers';
 
 export const MOST_TIMERS = 3;
-export const LONGEST_TIMER_SEC = 35_999;
+const LONGEST_TIMER_SEC = 35_999;
 export const TIMER_LABEL_LIMIT = 30;
 export const PRESET_MINUTES = [1, 3, 5, 10, 15] as const;
 

@@ -1,7 +1,8 @@
 import { Unzip, UnzipInflate, strFromU8, unzipSync } from 'fflate';
 import { partsOf } from '../domain/dates';
 import { IMPORT_LIMITS, RefusedFile, type Incoming, type Steps } from '../domain/exchange/incoming';
-import { readCalendars, within, type ReadOptions } from './ical/readCalendars';
+import { readCalendars, type ReadOptions } from './ical/readCalendars';
+import { within } from './steps';
 import { readContacts } from './vcard/readContacts';
 
 interface TextFile {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type LucideIcon } from './Icon';
 import { Press, type PressProps } from './Press';
 import { Text } from './Text';
@@ -53,13 +53,12 @@ interface ChoiceProps<V> {
   tabs?: boolean;
   /** Separate chips that wrap, for more options than fit in one bar. */
   wrap?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function Choice<V>({ label, options, value, onChange, tabs, wrap, style }: ChoiceProps<V>): ReactNode {
+export function Choice<V>({ label, options, value, onChange, tabs, wrap }: ChoiceProps<V>): ReactNode {
   const styles = useStyles();
   return (
-    <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={[wrap ? styles.wrap : styles.bar, style]}>
+    <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={wrap ? styles.wrap : styles.bar}>
       {options.map(({ value: option, ...shown }) => (
         <Chip
           key={shown.label}

@@ -6,7 +6,10 @@ import { Field } from './Field';
 import { Problem } from './Text';
 import { themedStyles, useTheme } from './theme';
 
-interface TextFieldProps extends Omit<TextInputProps, 'onChange' | 'onChangeText' | 'maxLength'> {
+interface TextFieldProps extends Omit<
+  TextInputProps,
+  'onChange' | 'onChangeText' | 'maxLength' | 'onFocus' | 'onBlur'
+> {
   label: string;
   /** For a field whose purpose is plain from its place. The label then serves as the placeholder. */
   hideLabel?: boolean;
@@ -26,8 +29,6 @@ export function TextField({
   grow,
   style,
   multiline,
-  onFocus,
-  onBlur,
   ...rest
 }: TextFieldProps): ReactNode {
   const { colors, night } = useTheme();
@@ -49,14 +50,8 @@ export function TextField({
         onActivity();
         onChange(text);
       }}
-      onFocus={(event) => {
-        setFocused(true);
-        onFocus?.(event);
-      }}
-      onBlur={(event) => {
-        setFocused(false);
-        onBlur?.(event);
-      }}
+      onFocus={() => setFocused(true)}
+      onBlur={() => setFocused(false)}
       style={[
         styles.input,
         multiline && styles.multiline,

@@ -1,4 +1,4 @@
-import { createContext, useContext, type ComponentType } from 'react';
+import { createContext, useContext } from 'react';
 import type { CivilDate } from '../domain/dates';
 import type { ListName } from '../domain/records/lists';
 import type { Loadable } from './loadable';
@@ -49,8 +49,6 @@ export interface ScreenProps<R extends RouteName> {
 
 /** What a feature's `index.ts` offers the navigator. */
 export type Screens<Names extends RouteName> = { readonly [R in Names]: Loadable<ScreenProps<R>> };
-export type ScreenComponent<R extends RouteName> = ComponentType<ScreenProps<R>>;
-
 export interface Go {
   to<R extends RouteName>(route: R, params?: Routes[R]): void;
   /** Asks first if a form is unsaved, as do `home` and going to a tab. */

@@ -2,4 +2,3 @@
 export const Svg = 'svg';
 export const Circle = 'circle';
 export const Path = 'path';
-export default Svg;

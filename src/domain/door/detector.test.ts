@@ -2,46 +2,25 @@ import { look } from './detector';
 
 // Simulated traces, not recordings. Each gives the light in the room at a time; the event happens at t = 0.
 const ramp = (t, seconds) => Math.min(Math.max(t / seconds, 0), 1);
+const opening = (base, add, swing) => (t) => base + add * ramp(t, swing);
+const steady = (base) => () => base;
+const warming = (base, seconds) => (_t, age) => base * ramp(age, seconds);
+const rising = (rate) => (t) => 10 + Math.max(t, 0) * rate;
+const waving = (period) => (t) => 120 + 35 * Math.sin((t * 2 * Math.PI) / period);
+const dimming = (base, left) => (t) => (t < 0 ? base : base * left);
+
 const DOORS = {
-  'a dark kitchen': (r) =>
-    (
-      (base, add, swing) => (t) =>
-        base + add * ramp(t, swing)
-    )(r(2, 15), r(70, 200), r(0.05, 0.5)),
-  'a lit kitchen': (r) =>
-    (
-      (base, add, swing) => (t) =>
-        base + add * ramp(t, swing)
-    )(r(70, 130), r(50, 110), r(0.05, 0.5)),
+  'a dark kitchen': (r) => opening(r(2, 15), r(70, 200), r(0.05, 0.5)),
+  'a lit kitchen': (r) => opening(r(70, 130), r(50, 110), r(0.05, 0.5)),
 };
 const QUIET = {
-  'sensor noise': (r) =>
-    (
-      (base) => () =>
-        base
-    )(r(2, 200)),
-  'case 17: the camera warming up': (r) =>
-    (
-      (base, seconds) => (t, age) =>
-        base * ramp(age, seconds)
-    )(r(40, 200), r(0.3, 1.5)),
-  sunrise: (r) =>
-    (
-      (rate) => (t) =>
-        10 + Math.max(t, 0) * rate
-    )(r(0.2, 3)),
-  clouds: (r) =>
-    (
-      (period) => (t) =>
-        120 + 35 * Math.sin((t * 2 * Math.PI) / period)
-    )(r(25, 90)),
+  'sensor noise': (r) => steady(r(2, 200)),
+  'case 17: the camera warming up': (r) => warming(r(40, 200), r(0.3, 1.5)),
+  sunrise: (r) => rising(r(0.2, 3)),
+  clouds: (r) => waving(r(25, 90)),
   flicker: (r) => (t) => 110 + r(-5, 5) - (t > 0 && t % 4 < 0.5 ? 45 : 0),
-  'lights going off': (r) => ((base, left) => (t) => (t < 0 ? base : base * left))(r(90, 200), r(0.02, 0.2)),
-  'a bright slide after a dark one': (r) =>
-    (
-      (add) => (t) =>
-        6 + add * ramp(t, 1)
-    )(r(10, 40)),
+  'lights going off': (r) => dimming(r(90, 200), r(0.02, 0.2)),
+  'a bright slide after a dark one': (r) => opening(6, r(10, 40), 1),
 };
 const DEFAULTS = { sensitivity: 5, wakesOnChange: false, slideChanging: false };
 const TRACES = 300;

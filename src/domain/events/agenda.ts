@@ -2,7 +2,7 @@ import { inDisplayOrder, isRoutine, nextOccurrence, type Occurrence, type Surrou
 import { addDays, type CivilDate, type WallTime } from '../dates';
 import type { EventRecord } from '../records/calendar';
 
-export const UPCOMING_DAYS = 365;
+const UPCOMING_DAYS = 365;
 export const COUNTDOWNS = 5;
 /** From this time on, Home and the slide show add tomorrow. */
 export const EVENING: WallTime = '18:00';

@@ -12,7 +12,7 @@ export type PersonProblem =
   | { code: 'duplicate' | 'full' | 'lookAlike'; field: 'name' | 'initial' };
 
 /** The first letter, or the first two if someone has that already. */
-export function initialFor(name: string, others: readonly Person[]): string {
+function initialFor(name: string, others: readonly Person[]): string {
   const text = oneLine(name);
   const first = firstCharacters(firstCharacters(text, 1).toUpperCase(), 1);
   const taken = others.some(({ initial }) => initial === first);

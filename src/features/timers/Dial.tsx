@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import { Circle, Svg } from 'react-native-svg';
 import type { Timer } from '../../domain/records/timers';
 import { isPaused, shareLeft } from '../../domain/timers';
 import { useTheme } from '../../ui/theme';

@@ -4,6 +4,7 @@ import type { IncomingEvent, Remark, Steps } from '../../domain/exchange/incomin
 import { oneLine } from '../../domain/text';
 import { UTC } from '../../domain/zones';
 import { lineOf, readComponents, textOf, type Component } from '../contentLines';
+import { within } from '../steps';
 import { FileZones } from './fileZones';
 import { Series, isCancelled, single, type Piece } from './series';
 import { Unreadable, stampOf } from './stamps';
@@ -166,14 +167,6 @@ function* collect(name: string, calendars: readonly Component[], options: ReadOp
     yield ++done / families.size;
   }
   return collected;
-}
-
-/** Runs some steps as the stretch of a larger job that begins at `from`. */
-export function* within<T>(steps: Steps<T>, from: number, share: number): Steps<T> {
-  for (let step = steps.next(); ; step = steps.next()) {
-    if (step.done) return step.value;
-    yield from + step.value * share;
-  }
 }
 
 /** The calendars in some iCalendar files, whose bytes are given one a character. Those that share a name are one. */

@@ -37,7 +37,7 @@ export function readStamp(text: string, params: Line['params'] = {}): Stamp {
 }
 
 /** Exchange leaves the quotes off a zone's name, so "(UTC+01:00) Paris" is split at its own colon. This mends it. */
-export function mended(line: Line): Line {
+function mended(line: Line): Line {
   const colon = /\((UTC|GMT)[+-]\d+$/.test(line.params.TZID ?? '') ? line.value.lastIndexOf(':') : -1;
   if (colon < 0) return line;
   const TZID = `${line.params.TZID}:${line.value.slice(0, colon)}`;
