@@ -117,3 +117,11 @@ test('the right PIN opens the lock when storage is full', async () => {
   await pin.enter('2580');
   expect(await lock.allow()).toBe(true);
 });
+
+test('wrong tries slow down when storage is full', async () => {
+  const { board, pin } = await locked();
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  jest.spyOn(board.data, 'commit').mockRejectedValue(new Error('full'));
+  for (const guess of ['0000', '1111', '2222', '3333']) await pin.enter(guess);
+  expect([pin.waitSeconds(), await pin.enter('2580')]).toEqual([15, 'wait']);
+});

@@ -8,6 +8,8 @@ import { SeenTime } from './seenTime';
 export class Pin {
   private readonly lock: Lock;
   private readonly seen: SeenTime;
+  /** Wrong tries that storage had no room for. They slow the next try all the same. */
+  private unsaved: ChildLock | null = null;
 
   constructor(private readonly board: Board) {
     this.lock = board.get(Lock);
@@ -16,7 +18,7 @@ export class Pin {
 
   /** How long until the next try is heard. */
   waitSeconds(): number {
-    return Math.max(0, Math.ceil(((this.lock.record?.waitUntil ?? 0) - this.seen.now()) / 1000));
+    return Math.max(0, Math.ceil((((this.unsaved ?? this.lock.record)?.waitUntil ?? 0) - this.seen.now()) / 1000));
   }
 
   /** Turns the lock on, or changes its PIN. */
@@ -39,9 +41,11 @@ export class Pin {
     const { record } = this.lock;
     if (this.waitSeconds() > 0) return 'wait';
     if (record && !opens(record, pin)) {
-      await this.update(afterWrongTry);
+      const { ok } = await this.update(afterWrongTry);
+      this.unsaved = ok ? null : afterWrongTry(this.unsaved ?? record, this.seen.now());
       return 'wrong';
     }
+    this.unsaved = null;
     if (record && (record.failures > 0 || record.opensAt !== null))
       await this.update((lock) => ({ ...lock, failures: 0, waitUntil: 0, opensAt: null }));
     this.lock.answer(true);
