@@ -75,3 +75,18 @@ for (const [name, size] of Object.entries(SIZES)) {
     await expectTidy(page);
   });
 }
+
+test('a double tap on “Clear done” does not reach the Undo that appears under it', async ({ page, open }) => {
+  await page.setViewportSize(SIZES.phone);
+  await open({ listItems: [anItem('Post the letter', { list: 'todo', done: true })] });
+  await button(page, /^To-Do/).click();
+  await expect(page.getByRole('checkbox')).toBeVisible();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
+  await button(page, 'Clear done').click();
+  const { x, y, width, height } = await button(page, 'Undo').boundingBox();
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await page.clock.resume();
+  await expect(page.getByText('Nothing to do')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(page.getByRole('checkbox')).toBeVisible();
+});

@@ -1,9 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
 import { observer } from 'mobx-react-lite';
-import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useBoard } from '../board/context';
+import { DOUBLE_TAP_MS } from '../domain/dates';
 import { words } from '../i18n/en/common';
 import { shellWords } from '../i18n/en/shell';
 import { Button } from '../ui/Button';
@@ -42,6 +43,16 @@ export const QuestionDialog = observer(function QuestionDialog(): ReactNode {
   );
 });
 
+/** Undo can appear under the finger that has just deleted something. This takes the second half of a double tap. */
+function Shield(): ReactNode {
+  const [up, setUp] = useState(true);
+  useEffect(() => {
+    const timeout = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+  return up && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+}
+
 export const NoticeBar = observer(function NoticeBar(): ReactNode {
   const { notices } = useBoard();
   const { notice } = notices;
@@ -67,6 +78,7 @@ export const NoticeBar = observer(function NoticeBar(): ReactNode {
         <Press label={shellWords.dismissMessage} onPress={() => notices.dismiss()} style={styles.close}>
           <Icon icon={X} tone="onSolid" />
         </Press>
+        {action && <Shield key={text} />}
       </View>
     </View>
   );

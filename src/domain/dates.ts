@@ -12,6 +12,8 @@ export interface DateParts {
   day: number;
 }
 
+/** The second half of a double tap lands within this. */
+export const DOUBLE_TAP_MS = 600;
 export const MINUTE_MS = 60_000;
 export const DAY_MINUTES = 1440;
 export const DAY_MS = DAY_MINUTES * MINUTE_MS;

@@ -20,6 +20,7 @@ function Tool({
   ...size
 }: TileSize & { label: string; text?: string; icon: LucideIcon; onPress: () => void }): ReactNode {
   const { colors, radius, dp, phone } = useTheme();
+  const worded = !phone || size.width > size.height;
   return (
     <Press
       label={label}
@@ -34,7 +35,7 @@ function Tool({
       }}
     >
       <Icon icon={icon} tone="muted" size={dp(phone ? 44 : 36)} />
-      {!phone && (
+      {worded && (
         <Text size="caption" weight="medium" tone="muted" lines={1}>
           {text}
         </Text>

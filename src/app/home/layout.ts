@@ -149,6 +149,7 @@ function narrow(theme: Theme, { banner, chores, dinner }: Extras): Part {
       chores && { tile: 'chores', fixed: size.chores },
       dinner && { tile: 'dinner', fixed: size.dinner },
       { tile: 'photo', fixed: theme.dp(360) },
+      { tile: 'wipe', fixed: size.strip },
     ],
   };
 }

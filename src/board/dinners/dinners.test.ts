@@ -2,6 +2,7 @@ import { seed, testBoard } from '../../../test/board';
 import { aDinner, aDish } from '../../../test/kitchen';
 import { anItem } from '../../../test/records';
 import { addDays, daysFrom } from '../../domain/dates';
+import { ideasMatching } from '../../domain/dinners/menu';
 import { Dinners } from './dinners';
 import { Dishes } from './dishes';
 import { Tonight } from './tonight';
@@ -59,6 +60,11 @@ test('copying the week before fills only the free days, as not yet shopped for',
   await dinners.copyWeekBefore([WED, THU, FRI]);
   expect(menu()).toBe('Soup,Stew,-');
   expect(board.records.dinners.get(THU).shopped).toBe(false);
+});
+
+test('typing with no accent finds a dish that has one', () => {
+  const ideas = ['Crème brûlée', 'Soup'].map((name) => ({ key: name.toLowerCase(), name, last: null }));
+  expect(ideasMatching(ideas, 'CREME')).toEqual([ideas[0]]);
 });
 
 test('ideas begin with what the family has gone longest without', async () => {

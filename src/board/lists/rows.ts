@@ -1,12 +1,10 @@
 import { action, makeObservable, observableRef } from 'mobx';
+import { DOUBLE_TAP_MS } from '../../domain/dates';
 import type { ListItem, ListName } from '../../domain/records/lists';
 import { listWords as say } from '../../i18n/en/lists';
 import type { Board } from '../board';
 import { Aisles } from './aisles';
 import { ListContents } from './contents';
-
-/** Rows hold their places this long after a tick, so that a double tap cannot tick a neighbour. */
-const SETTLE_MS = 600;
 
 /** An item, or the heading of those under it. */
 export type ListRow = ListItem | string;
@@ -40,7 +38,8 @@ export class Rows {
     this.hold(new Map([[id, done], ...this.held]));
     const result = await job();
     clearTimeout(this.timeout);
-    this.timeout = setTimeout(() => this.hold(new Map()), SETTLE_MS);
+    // Rows hold their places for a moment, so that a double tap cannot tick a neighbour.
+    this.timeout = setTimeout(() => this.hold(new Map()), DOUBLE_TAP_MS);
     return result;
   }
 

@@ -4,7 +4,7 @@ import {
   tidyPerson,
   type PersonDraft,
   type PersonProblem,
-} from '../../domain/events/people';
+} from '../../domain/people/people';
 import { moved, nextPosition } from '../../domain/order';
 import type { Person } from '../../domain/records/people';
 import { peopleWords } from '../../i18n/en/people';

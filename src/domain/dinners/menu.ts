@@ -1,6 +1,6 @@
 import { isDate, type CivilDate } from '../dates';
 import type { Dinner, Dish } from '../records/dinners';
-import { matchKey } from '../text';
+import { matchKey, searchKey } from '../text';
 
 /** How many weeks before and after this one can be seen and planned. */
 export const WEEKS_AROUND = 4;
@@ -28,6 +28,6 @@ export function ideasFrom(dishes: readonly Dish[], dinners: readonly Dinner[]): 
 }
 
 export function ideasMatching(ideas: readonly Idea[], typed: string): Idea[] {
-  const wanted = matchKey(typed);
-  return ideas.filter(({ key }) => key.includes(wanted));
+  const wanted = searchKey(typed);
+  return ideas.filter(({ name }) => searchKey(name).includes(wanted));
 }

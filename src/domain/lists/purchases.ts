@@ -6,7 +6,7 @@ import { isLongerThan, matchKey, searchKey } from '../text';
 import { LIST_LIMITS } from './items';
 
 /** Bought this often, a thing is offered as a shortcut key. */
-export const OFTEN = 3;
+const OFTEN = 3;
 
 /** The most bought first, and among equals the latest. */
 export const byHabit = (purchases: readonly Purchase[]): Purchase[] =>

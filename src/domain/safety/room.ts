@@ -1,6 +1,6 @@
 import { CHORE_LIMITS } from '../chores/drafts';
 import { DISH_LIMITS } from '../dinners/dishes';
-import { PEOPLE_LIMITS } from '../events/people';
+import { PEOPLE_LIMITS } from '../people/people';
 import { IMPORT_LIMITS } from '../exchange/incoming';
 import { BUILT_IN_AISLES } from '../lists/groceries';
 import { LIST_LIMITS } from '../lists/items';

@@ -7,6 +7,7 @@ import { choreWords as say } from '../../i18n/en/chores';
 import { words } from '../../i18n/en/common';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
+import { DialogActions } from '../../ui/DialogActions';
 import { Stepper } from '../../ui/rows';
 import { TextField } from '../../ui/TextField';
 import { PicturePicker } from './PicturePicker';
@@ -47,8 +48,7 @@ export function RewardDialog({ person, onClose }: { person: Person; onClose: () 
       actions={
         <>
           {reward && <Button grow kind="danger" label={say.remove} onPress={remove} />}
-          <Button grow label={words.cancel} onPress={onClose} />
-          <Button grow kind="primary" label={words.save} onPress={() => void save()} />
+          <DialogActions onCancel={onClose} confirm={words.save} onConfirm={() => void save()} />
         </>
       }
     >

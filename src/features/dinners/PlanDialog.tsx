@@ -10,6 +10,7 @@ import { dinnerWords as say } from '../../i18n/en/dinners';
 import { Row } from '../../ui/Box';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
+import { DialogActions } from '../../ui/DialogActions';
 import { Field } from '../../ui/Field';
 import { useLocale } from '../../ui/locale';
 import { LinkRow } from '../../ui/rows';
@@ -85,8 +86,7 @@ export const PlanDialog = observer(function PlanDialog({ date, week, onClose }: 
               <Button grow icon={ArrowUpDown} label={say.move} onPress={() => setMoving(true)} />
             </>
           )}
-          <Button grow label={words.cancel} onPress={onClose} />
-          <Button grow kind="primary" label={words.save} onPress={() => void plan(name)} />
+          <DialogActions onCancel={onClose} confirm={words.save} onConfirm={() => void plan(name)} />
         </>
       }
     >

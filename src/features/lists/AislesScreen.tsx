@@ -34,7 +34,7 @@ export const AislesScreen = observer(function AislesScreen(): ReactNode {
           things={aisles.all}
           show={({ id, name }) => ({ name, ...lookOf(name, iconOfAisle(id)) })}
           columns={1}
-          words={{ field: say.newAisle, what: 'a name', added: say.aisleAdded }}
+          words={{ field: say.newAisle, what: say.aName, added: say.aisleAdded }}
           onEdit={setEditing}
         />
       </Columns>

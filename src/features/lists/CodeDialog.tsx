@@ -9,6 +9,7 @@ import { listWords as say } from '../../i18n/en/lists';
 import { Column, Row } from '../../ui/Box';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
+import { LiveText } from '../../ui/LiveText';
 import { QrCode } from '../../ui/QrCode';
 import { Text } from '../../ui/Text';
 import { useTheme, type Theme } from '../../ui/theme';
@@ -50,9 +51,9 @@ export function CodeDialog({ list, parcel, onClose }: CodeDialogProps): ReactNod
                 disabled={index === 0}
                 onPress={() => setIndex(index - 1)}
               />
-              <Text size="label" weight="bold" center grow aria-live="polite">
+              <LiveText size="label" weight="bold" center grow>
                 {place}
-              </Text>
+              </LiveText>
               <Button
                 iconOnly
                 kind="primary"

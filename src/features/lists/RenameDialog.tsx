@@ -4,9 +4,10 @@ import type { Outcome } from '../../board/board';
 import { useDraft } from '../../board/context';
 import type { ListProblem } from '../../domain/lists/items';
 import { words } from '../../i18n/en/common';
-import { listProblem } from '../../i18n/en/lists';
+import { listProblem, listWords as say } from '../../i18n/en/lists';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
+import { DialogActions } from '../../ui/DialogActions';
 import { TextField } from '../../ui/TextField';
 import { useOnce } from '../../ui/useOnce';
 
@@ -41,19 +42,22 @@ export function RenameDialog({
   const finish = useOnce(async (command: () => Promise<Outcome<ListProblem>>) => {
     const outcome = await command();
     if (outcome.ok) onClose();
-    else setProblem(listProblem(outcome.problem, 'a name'));
+    else setProblem(listProblem(outcome.problem, say.aName));
   });
+  function type(typed: string): void {
+    setText(typed);
+    setProblem(null);
+  }
   const save = (): void => finish(() => onSave(text));
   const actions = (
     <>
       {onDelete && <Button kind="danger" icon={Trash} label={words.delete} onPress={() => finish(onDelete)} />}
-      <Button grow label={words.cancel} onPress={onClose} />
-      <Button grow kind="primary" label={words.save} onPress={save} />
+      <DialogActions onCancel={onClose} confirm={words.save} onConfirm={save} />
     </>
   );
   return (
     <Dialog wide={wide} title={title} onClose={onClose} actions={actions}>
-      <TextField label={label} value={text} problem={problem} onChange={setText} onSubmitEditing={save} />
+      <TextField label={label} value={text} problem={problem} onChange={type} onSubmitEditing={save} />
       {children?.(text)}
     </Dialog>
   );

@@ -57,7 +57,7 @@ export const ShortcutEditor = observer(function ShortcutEditor(): ReactNode {
         things={shortcuts.all}
         show={({ label, icon }) => ({ name: label, ...lookOf(label, icon) })}
         columns={portrait || phone ? 1 : 2}
-        words={{ field: say.newKey, what: 'a label', added: say.keyAdded }}
+        words={{ field: say.newKey, what: say.aLabel, added: say.keyAdded }}
         onEdit={setEditing}
         onDelete={(key) => shortcuts.remove(key)}
       />

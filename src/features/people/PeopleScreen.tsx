@@ -8,7 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { useStore } from '../../board/context';
 import { People } from '../../board/people/people';
 import { Roster } from '../../board/people/roster';
-import { PEOPLE_LIMITS } from '../../domain/events/people';
+import { PEOPLE_LIMITS } from '../../domain/people/people';
 import { newId } from '../../domain/ids';
 import { words } from '../../i18n/en/common';
 import { peopleWords as say } from '../../i18n/en/people';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useBoard, useDraft, useStore } from '../../board/context';
 import { Roster } from '../../board/people/roster';
-import { PEOPLE_LIMITS, freeColor, tidyPerson, type PersonDraft, type PersonProblem } from '../../domain/events/people';
+import { PEOPLE_LIMITS, freeColor, tidyPerson, type PersonDraft, type PersonProblem } from '../../domain/people/people';
 import { firstCharacters } from '../../domain/text';
 import { words } from '../../i18n/en/common';
 import { peopleWords as say } from '../../i18n/en/people';
@@ -9,6 +9,7 @@ import { Row } from '../../ui/Box';
 import { Button } from '../../ui/Button';
 import { ColorPicker } from '../../ui/ColorPicker';
 import { Dialog } from '../../ui/Dialog';
+import { DialogActions } from '../../ui/DialogActions';
 import { PersonBadge } from '../../ui/PersonBadge';
 import { TextField } from '../../ui/TextField';
 import { useTheme } from '../../ui/theme';
@@ -53,8 +54,7 @@ export function PersonDialog({ id, onClose }: { id: string; onClose: () => void 
   const actions = (
     <>
       {person && <Button grow kind="danger" label={say.remove} onPress={remove} />}
-      <Button grow label={words.cancel} onPress={onClose} />
-      <Button grow kind="primary" label={words.save} onPress={save} />
+      <DialogActions onCancel={onClose} confirm={words.save} onConfirm={save} />
     </>
   );
   return (

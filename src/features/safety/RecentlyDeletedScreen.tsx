@@ -5,7 +5,7 @@ import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react'
 import { useBoard, useStore } from '../../board/context';
 import { RecentlyDeleted } from '../../board/safety/recentlyDeleted';
 import { upkeepOf } from '../../board/safety/seenTime';
-import { daysBetween } from '../../domain/dates';
+import { DOUBLE_TAP_MS, daysBetween } from '../../domain/dates';
 import type { BinEntry } from '../../domain/records/safety';
 import { KEPT_DAYS, daysLeft } from '../../domain/safety/binEntries';
 import { wallClockAt } from '../../domain/zones';
@@ -16,9 +16,6 @@ import { Empty } from '../../ui/Empty';
 import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { DeletedRow } from './DeletedRow';
-
-/** The next row slides under the finger, so the second half of a double tap must not count. */
-const SETTLE_MS = 600;
 
 export const RecentlyDeletedScreen = observer(function RecentlyDeletedScreen(): ReactNode {
   const board = useBoard();
@@ -37,7 +34,8 @@ export const RecentlyDeletedScreen = observer(function RecentlyDeletedScreen(): 
       if (system.monotonic() < settledAt.current) return;
       const question = { title: say.goBackTitle, detail: say.goBackDetail, confirm: say.bringBack };
       if (entry.wholeBoard && !(await notices.confirm(question))) return;
-      settledAt.current = system.monotonic() + SETTLE_MS;
+      // The next row slides under the finger.
+      settledAt.current = system.monotonic() + DOUBLE_TAP_MS;
       await bin.bringBack(entry);
     },
     [bin, notices, system],

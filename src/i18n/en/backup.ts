@@ -11,6 +11,7 @@ const THINGS: Readonly<Record<string, string>> = {
   notes: 'Notes',
   photos: 'Photos',
   chores: 'Chores',
+  dinners: 'Planned dinners',
   dishes: 'Dishes',
 };
 

@@ -18,6 +18,8 @@ export const listWords = {
   notCopied: 'This device cannot copy by itself. Select the text and copy it.',
   clearDone: 'Clear done',
   doneItems: (n: number, list: ListName): string => `${count(n, 'done item')} from ${listTileWords.names[list]}`,
+  aName: 'a name',
+  aLabel: 'a label',
   cleared: (what: string): string => `Cleared ${what}`,
   added: (n: number, list: ListName): string => `Added ${count(n, 'item')} to ${listTileWords.names[list]}`,
   doneHeading: 'Done',

@@ -1,4 +1,4 @@
-import { PEOPLE_LIMITS, type PersonProblem } from '../../domain/events/people';
+import { PEOPLE_LIMITS, type PersonProblem } from '../../domain/people/people';
 import { words } from './common';
 
 const PROBLEMS = {
