@@ -90,3 +90,14 @@ test('a double tap on “Clear done” does not reach the Undo that appears unde
   await button(page, 'Undo').click();
   await expect(page.getByRole('checkbox')).toBeVisible();
 });
+
+test('a long list that changes under another page still draws only a screenful', async ({ page, open }) => {
+  const listItems = Array.from({ length: 150 }, (_, index) => anItem(`Thing ${index}`));
+  await open({ listItems });
+  await shopping(page);
+  await button(page, 'Aisles').click();
+  await page.getByRole('switch', { name: 'Group by aisle' }).click();
+  await expect(page.getByRole('switch', { name: 'Group by aisle' })).toBeChecked();
+  await page.waitForTimeout(500);
+  expect(await page.locator('[role=checkbox]').count()).toBeLessThan(40);
+});

@@ -1,6 +1,6 @@
 import { StackRouter, createNavigatorFactory, useNavigationBuilder } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 /** The native stack's own web view measures headers and safe areas, which these pages do not have. */
 function StackNavigator({ children }: { children: ReactNode }): ReactNode {
@@ -8,7 +8,7 @@ function StackNavigator({ children }: { children: ReactNode }): ReactNode {
   return (
     <NavigationContent>
       {state.routes.map(({ key }, index) => (
-        <View key={key} style={[StyleSheet.absoluteFill, index !== state.index && styles.covered]}>
+        <View key={key} aria-hidden={index !== state.index} style={[StyleSheet.absoluteFill, index !== state.index && styles.covered]}>
           {descriptors[key]?.render()}
         </View>
       ))}
@@ -18,4 +18,5 @@ function StackNavigator({ children }: { children: ReactNode }): ReactNode {
 
 export const Stack = createNavigatorFactory(StackNavigator)();
 
-const styles = StyleSheet.create({ covered: { display: 'none' } });
+// A covered page keeps its layout. With none, a list there would find that all its rows fit, and draw them.
+const styles = StyleSheet.create({ covered: { visibility: 'hidden' } as ViewStyle });
