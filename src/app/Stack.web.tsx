@@ -8,7 +8,11 @@ function StackNavigator({ children }: { children: ReactNode }): ReactNode {
   return (
     <NavigationContent>
       {state.routes.map(({ key }, index) => (
-        <View key={key} aria-hidden={index !== state.index} style={[StyleSheet.absoluteFill, index !== state.index && styles.covered]}>
+        <View
+          key={key}
+          aria-hidden={index !== state.index}
+          style={[StyleSheet.absoluteFill, index !== state.index && styles.covered]}
+        >
           {descriptors[key]?.render()}
         </View>
       ))}
