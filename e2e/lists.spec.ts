@@ -51,6 +51,15 @@ test('ten rapid taps on one key give one row of ten', async ({ page, open }) => 
   await expect(page.getByRole('checkbox')).toHaveAccessibleName('Milk ×10');
 });
 
+test('items typed faster than a slow tablet stores them stay apart', async ({ page, context, open }) => {
+  await open();
+  await shopping(page);
+  await page.getByRole('textbox', { name: 'Add item' }).focus();
+  await (await context.newCDPSession(page)).send('Emulation.setCPUThrottlingRate', { rate: 6 });
+  await page.keyboard.type('milk\neggs\njam\ntea\n');
+  await expect(page.getByRole('checkbox')).toHaveText(['milk ×1', 'eggs ×1', 'jam ×1', 'tea ×1']);
+});
+
 test('pasting the share text gives back the same list', async ({ page, open }) => {
   await open();
   await shopping(page);

@@ -26,15 +26,19 @@ const MOST_ROWS = 4;
 export function AddField({ label, problem, onType, onAdd, several, children }: AddFieldProps): ReactNode {
   const { fonts, target } = useTheme();
   const [text, setText] = useState('');
-  const sending = useRef<string | null>(null);
+  const sending = useRef({ count: 0, refused: [] as string[] });
   useDraft(text.trim() !== '');
 
+  /** Empties the field at once, since the next item is often begun before this one is stored. */
   async function send(store: Store, sent = text): Promise<void> {
-    if (sending.current === sent) return;
-    sending.current = sent;
-    // Whatever has been typed in the meantime stays.
-    if (await store(sent)) setText((now) => (now.startsWith(sent) ? now.slice(sent.length) : now));
-    sending.current = null;
+    const queue = sending.current;
+    if (sent === '' && queue.count > 0) return;
+    setText('');
+    queue.count++;
+    if (!(await store(sent))) queue.refused.push(sent);
+    if (--queue.count > 0 || queue.refused.length === 0) return;
+    const refused = queue.refused.splice(0);
+    setText((since) => [...refused, since].filter(Boolean).join(several ? '\n' : ', '));
   }
   function type(next: string): void {
     setText(next);

@@ -65,6 +65,37 @@ test('refused text and a failed write each say so, and keep what was typed', asy
   expect(board.records.listItems.all).toEqual([]);
 });
 
+describe('typing on before an item is stored', () => {
+  const field = () => screen.getByPlaceholderText('Add item');
+  const typeOn = (text) => fireEvent.changeText(field(), field().props.value + text);
+  const enter = () => fireEvent(field(), 'submitEditing');
+
+  test('starts a new item, and a second Enter adds nothing', async () => {
+    const { board } = await openShopping();
+    for (const word of ['milk', 'eggs', 'eggs', 'jam']) {
+      typeOn(word);
+      enter();
+    }
+    enter();
+    await wait(100);
+    const items = board.records.listItems.all.map(({ text, quantity }) => `${text} ×${quantity}`);
+    expect(items.sort()).toEqual(['eggs ×2', 'jam ×1', 'milk ×1']);
+    expect(screen.queryByText(/^Enter /)).toBeNull();
+  });
+
+  test('gives back what was refused, above what has been typed since', async () => {
+    await openShopping();
+    const refused = ['x'.repeat(61), 'y'.repeat(61)];
+    for (const text of refused) {
+      typeOn(text);
+      enter();
+    }
+    typeOn('ja');
+    await wait(100);
+    expect(field().props.value).toBe([...refused, 'ja'].join('\n'));
+  });
+});
+
 test('pasted lines are added at once, and a suggestion keeps the typed quantity', async () => {
   await openApp({ records: { purchases: [aRecord('purchases', { text: 'Crème fraîche', times: 1, position: 0 })] } });
   await press(/^Shopping/);
