@@ -39,3 +39,19 @@ test('a note added far down a full grid comes into view, and shows on Home as pl
   await page.reload();
   await expect(button(page, /^Notes/)).toContainText('<b>Key</b> is with Jo');
 });
+
+test('pinning a note keeps the text that another tab saved meanwhile', async ({ page, context, site, open }) => {
+  await open({ notes: [aNote('Bins out')] });
+  const other = await context.newPage();
+  await other.goto(site);
+  for (const one of [page, other]) {
+    await button(one, /^Notes/).click();
+    await button(one, 'Bins out').click();
+  }
+  await other.getByRole('textbox', { name: 'Note' }).fill('Bins in');
+  await button(other, 'Save').click();
+  await expect(button(other, 'Bins in')).toBeVisible();
+  await page.getByRole('switch', { name: /^Pin to Home/ }).click();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('checkbox', { name: 'Pin Bins in to Home' })).toBeChecked();
+});

@@ -1,9 +1,10 @@
 import { computedStruct, makeObservable } from 'mobx';
-import { CHORE_LIMITS, checkChore, checkReward } from '../../domain/chores/drafts';
+import { CHORE_LIMITS, checkChore, checkReward, draftOfChore } from '../../domain/chores/drafts';
 import type { ChoreDraft, ChoreProblem, RewardDraft } from '../../domain/chores/drafts';
 import { CHORE_DAYS_KEPT, starsOf } from '../../domain/chores/stars';
 import { lineFrom, nextDueDays, whoseTurn } from '../../domain/chores/turns';
 import { addDays, daysFrom, fromDay, startOfWeek, toDay, type CivilDate } from '../../domain/dates';
+import { rebased } from '../../domain/edits';
 import { forgotten } from '../../domain/history';
 import { nextPosition } from '../../domain/order';
 import type { Chore, Tick } from '../../domain/records/chores';
@@ -85,11 +86,12 @@ export class Chores {
     return personId && draft.takesTurns ? { ...chore, turn: { date, personId } } : chore;
   }
 
-  save(id: string, draft: ChoreDraft): Promise<Outcome<ChoreProblem>> {
+  save(id: string, form: ChoreDraft, opened?: ChoreDraft): Promise<Outcome<ChoreProblem>> {
     const { chores } = this.board.records;
     return this.board.commit<ChoreProblem>((writes) => {
-      if (!chores.get(id) && chores.all.length >= CHORE_LIMITS.chores)
-        return { code: 'full', limit: CHORE_LIMITS.chores };
+      const old = chores.get(id);
+      const draft = rebased(form, opened, old && draftOfChore(old));
+      if (!old && chores.all.length >= CHORE_LIMITS.chores) return { code: 'full', limit: CHORE_LIMITS.chores };
       return checkChore(draft, this.rota.household.isPresent) ?? writes.put('chores', this.fromDraft(id, draft));
     });
   }
@@ -116,10 +118,11 @@ export class Chores {
     });
   }
 
-  setReward(personId: string, draft: RewardDraft): Promise<Outcome<TextProblem>> {
-    return this.board.commit<TextProblem>(
-      (writes) => checkReward(draft) ?? writes.put('rewards', { ...draft, id: personId, title: oneLine(draft.title) }),
-    );
+  setReward(personId: string, form: RewardDraft, opened?: RewardDraft): Promise<Outcome<TextProblem>> {
+    return this.board.commit<TextProblem>((writes) => {
+      const draft = rebased(form, opened, this.board.records.rewards.get(personId));
+      return checkReward(draft) ?? writes.put('rewards', { ...draft, id: personId, title: oneLine(draft.title) });
+    });
   }
 
   removeReward({ id, name }: Person): Promise<Outcome> {

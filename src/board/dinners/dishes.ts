@@ -1,5 +1,6 @@
 import { computed, makeObservable } from 'mobx';
-import { checkDish, dishFrom, type DishDraft, type DishProblem } from '../../domain/dinners/dishes';
+import { checkDish, dishFrom, draftOfDish, type DishDraft, type DishProblem } from '../../domain/dinners/dishes';
+import { rebased } from '../../domain/edits';
 import type { Dish } from '../../domain/records/dinners';
 import { matchKey } from '../../domain/text';
 import type { Board, Outcome } from '../board';
@@ -25,13 +26,15 @@ export class Dishes {
   }
 
   /** Adds or changes a dish. Dinners planned with it follow a new name. */
-  save(id: string, draft: DishDraft): Promise<Outcome<DishProblem>> {
+  save(id: string, form: DishDraft, opened?: DishDraft): Promise<Outcome<DishProblem>> {
     const { dishes, dinners } = this.board.records;
     return this.board.commit<DishProblem>((writes) => {
+      const old = dishes.get(id);
+      const draft = rebased(form, opened, old && draftOfDish(old));
       const problem = checkDish(id, draft, dishes.all);
       if (problem) return problem;
       const dish = dishFrom(id, draft);
-      const formerKey = matchKey((dishes.get(id) ?? dish).name);
+      const formerKey = matchKey((old ?? dish).name);
       writes.put('dishes', dish);
       for (const dinner of dinners.all) {
         if (matchKey(dinner.name) === formerKey) writes.put('dinners', { ...dinner, name: dish.name });

@@ -16,8 +16,8 @@ import { Rows } from './rows';
 /** A tick taken back this soon was a slip, and not a purchase. */
 const SLIP_MS = 10 * MINUTE_MS;
 
-export interface ItemEdit extends Partial<Pick<ListItem, 'personId' | 'dueDate'>> {
-  readonly text: string;
+/** Only the fields that the form changed, so that another tab's edit stays. */
+export interface ItemEdit extends Partial<Pick<ListItem, 'text' | 'personId' | 'dueDate'>> {
   /** Set when the family has chosen another aisle for it. */
   readonly aisleId?: string;
 }
@@ -72,10 +72,10 @@ export class Lists {
   }
 
   async edit(id: string, { text: typed, aisleId, ...plans }: ItemEdit): Promise<Outcome<ListProblem>> {
-    const text = oneLine(typed);
-    const problem = checkText(text, LIST_LIMITS.text);
+    const problem = typed !== undefined && checkText(oneLine(typed), LIST_LIMITS.text);
     if (problem) return { ok: false, problem };
     return this.update(id, (item, writes) => {
+      const text = typed === undefined ? item.text : oneLine(typed);
       if (aisleId) this.board.get(Aisles).choose(writes, text, aisleId);
       return { ...item, ...plans, text };
     });

@@ -1,4 +1,5 @@
 import { computed, makeObservable } from 'mobx';
+import { rebased } from '../../domain/edits';
 import { newId } from '../../domain/ids';
 import { LIST_LIMITS, type ListProblem } from '../../domain/lists/items';
 import { byPosition, moved, nextPosition } from '../../domain/order';
@@ -6,7 +7,7 @@ import type { ShortcutKey } from '../../domain/records/lists';
 import { defaultShortcuts } from '../../domain/shortcutDefaults';
 import { checkText, matchKey, oneLine } from '../../domain/text';
 import { listWords as say } from '../../i18n/en/lists';
-import type { Board, Outcome } from '../board';
+import type { Board, Outcome, Writes } from '../board';
 import { Bin } from '../safety/bin';
 
 export class Shortcuts {
@@ -18,18 +19,17 @@ export class Shortcuts {
     return byPosition(this.board.records.shortcutKeys.all);
   }
 
-  /** Adds a key, or changes the one with this id. With no icon, a key's picture follows its label. */
-  save(typed: string, id = newId(), icon: string | null = null): Promise<Outcome<ListProblem>> {
-    return this.board.commit<ListProblem>((writes) => {
-      const label = oneLine(typed);
-      const problem = checkText(label, LIST_LIMITS.label);
-      if (problem) return problem;
-      if (this.all.some((key) => key.id !== id && matchKey(key.label) === matchKey(label)))
-        return { code: 'duplicate' };
-      const old = this.board.records.shortcutKeys.get(id);
-      if (!old && this.all.length >= LIST_LIMITS.keys) return { code: 'keysFull' };
-      writes.put('shortcutKeys', { id, label, icon, position: old?.position ?? nextPosition(this.all) });
-    });
+  /** Adds a key. With no icon, its picture follows its label. */
+  save(label: string): Promise<Outcome<ListProblem>> {
+    return this.board.commit<ListProblem>((writes) =>
+      this.put(writes, { id: newId(), label, icon: null, position: nextPosition(this.all) }),
+    );
+  }
+
+  edit(opened: ShortcutKey, form: Pick<ShortcutKey, 'label' | 'icon'>): Promise<Outcome<ListProblem>> {
+    return this.board.commit<ListProblem>((writes) =>
+      this.put(writes, rebased({ ...opened, ...form }, opened, this.board.records.shortcutKeys.get(opened.id))),
+    );
   }
 
   move(id: string, steps: number): Promise<Outcome> {
@@ -51,5 +51,15 @@ export class Shortcuts {
         this.all.forEach(({ id }) => writes.remove('shortcutKeys', id));
         defaultShortcuts().forEach((key) => writes.put('shortcutKeys', key));
       });
+  }
+
+  private put(writes: Writes, key: ShortcutKey): ListProblem | void {
+    const label = oneLine(key.label);
+    const problem = checkText(label, LIST_LIMITS.label);
+    if (problem) return problem;
+    const others = this.all.filter(({ id }) => id !== key.id);
+    if (others.some((other) => matchKey(other.label) === matchKey(label))) return { code: 'duplicate' };
+    if (!this.board.records.shortcutKeys.get(key.id) && others.length >= LIST_LIMITS.keys) return { code: 'keysFull' };
+    writes.put('shortcutKeys', { ...key, label });
   }
 }

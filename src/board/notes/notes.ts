@@ -1,4 +1,5 @@
 import { computed, makeObservable } from 'mobx';
+import { rebased } from '../../domain/edits';
 import { MOST_NOTES, NOTE_LIMIT, byPinThenAge, flattened, type NoteDraft } from '../../domain/notes';
 import type { Note } from '../../domain/records/notes';
 import { checkText, firstCharacters, type TextProblem } from '../../domain/text';
@@ -29,14 +30,15 @@ export class Notes {
     return this.board.records.notes.all.length >= MOST_NOTES;
   }
 
-  /** Adds the note, or replaces the one with this id. */
-  save(id: string, draft: NoteDraft): Promise<Outcome<NoteProblem>> {
+  /** Adds the note, or changes the one with this id. */
+  save(id: string, form: NoteDraft, opened?: NoteDraft): Promise<Outcome<NoteProblem>> {
     const { records, clock } = this.board;
     return this.board.commit<NoteProblem>((writes) => {
+      const old = records.notes.get(id);
+      const draft = rebased(form, opened, old);
       const text = draft.text.trim();
       const problem = checkText(text, NOTE_LIMIT);
       if (problem) return problem;
-      const old = records.notes.get(id);
       if (!old && this.isFull) return { code: 'full' };
       // The latest note comes first even if the clock has been put back.
       const latest = records.notes.all.reduce((time, note) => Math.max(time, note.updatedAt + 1), clock.now());

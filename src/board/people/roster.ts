@@ -1,3 +1,4 @@
+import { rebased } from '../../domain/edits';
 import {
   PEOPLE_LIMITS,
   checkPerson,
@@ -15,13 +16,13 @@ import { Bin } from '../safety/bin';
 export class Roster {
   constructor(private readonly board: Board) {}
 
-  save(id: string, draft: PersonDraft): Promise<Outcome<PersonProblem>> {
+  save(id: string, draft: PersonDraft, opened?: PersonDraft): Promise<Outcome<PersonProblem>> {
     const { people } = this.board.records;
     return this.board.commit<PersonProblem>((writes) => {
       const stored = people.get(id);
       const others = people.all.filter((person) => person !== stored);
       if (!stored && others.length >= PEOPLE_LIMITS.people) return { code: 'full', field: 'name' };
-      const person = tidyPerson(draft, others);
+      const person = tidyPerson(rebased(draft, opened, stored), others);
       const position = stored?.position ?? nextPosition(others);
       return checkPerson(person, others) ?? writes.put('people', { id, ...person, position });
     });

@@ -100,14 +100,6 @@ export function draftOf(event: EventRecord, occurrence: CivilDate, zone: string)
   return own ? inBoardZone(draft, own, zone) : draft;
 }
 
-/** The fields in which `draft` differs from `opened`. */
-export const changesIn = (draft: EventDraft, opened: EventDraft): Partial<EventDraft> =>
-  Object.fromEntries(
-    Object.entries(draft).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(opened[name as keyof EventDraft]),
-    ),
-  );
-
 export const withDate = (draft: EventDraft, date: CivilDate): EventDraft => ({
   ...startingOn(draft, date),
   rrule: reanchored(draft.rrule, draft.date, date),

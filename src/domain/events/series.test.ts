@@ -4,7 +4,8 @@ import { aBirthday, aLesson } from '../../../test/family';
 import { anEvent } from '../../../test/records';
 import { occurrencesBetween } from '../calendar/occurrences';
 import { addDays } from '../dates';
-import { changesIn, draftOf, withDate, withKind, withStartTime } from './drafts';
+import { changesIn } from '../edits';
+import { draftOf, withDate, withKind, withStartTime } from './drafts';
 import { deleteScopes, deleted, editScopes, edited } from './series';
 
 const LONDON = 'Europe/London';

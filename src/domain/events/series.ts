@@ -1,8 +1,9 @@
 import { repeatsYearly } from '../calendar/occurrences';
 import { formatRule, ruleDays, ruleOf, type Rule } from '../calendar/rule';
 import { addDays, addMonths, daysBetween, fromDay, partsOf, startOfMonth, toDay, type CivilDate } from '../dates';
+import { changesIn } from '../edits';
 import type { EventRecord } from '../records/calendar';
-import { changesIn, draftOf, foreignZone, isSeries, movesTiming, startingOn, tidied, type EventDraft } from './drafts';
+import { draftOf, foreignZone, isSeries, movesTiming, startingOn, tidied, type EventDraft } from './drafts';
 import { followsStart, patternOf } from './repeats';
 
 /** Which occurrences an edit or a deletion is for. */

@@ -39,7 +39,7 @@ export function ChoreEditor({ params }: ScreenProps<'ChoreEditor'>): ReactNode {
   }
 
   const save = useOnce(async () => {
-    const outcome = await chores.save(id, draft);
+    const outcome = await chores.save(id, draft, opened);
     if (outcome.ok) return go.done();
     if (outcome.problem.code === 'notSaved') return;
     setProblem(outcome.problem);

@@ -34,7 +34,7 @@ export function RewardDialog({ person, onClose }: { person: Person; onClose: () 
   }
 
   async function save(): Promise<void> {
-    const outcome = await chores.setReward(person.id, draft);
+    const outcome = await chores.setReward(person.id, draft, reward);
     if (outcome.ok) onClose();
     else if (outcome.problem.code !== 'notSaved') setProblem(words.textProblem(outcome.problem, say.aReward));
   }

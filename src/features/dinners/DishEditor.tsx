@@ -31,7 +31,7 @@ export function DishEditor({ params }: { params: { id?: string; name?: string } 
   }
 
   const save = useOnce(async () => {
-    const outcome = await dishes.save(id, draft);
+    const outcome = await dishes.save(id, draft, opened);
     if (outcome.ok) go.done();
     else if (outcome.problem.code !== 'notSaved') setProblem(outcome.problem);
   });

@@ -4,6 +4,7 @@ import { useBoard, useStore } from '../../board/context';
 import { Aisles } from '../../board/lists/aisles';
 import { Lists, type ItemEdit } from '../../board/lists/lists';
 import { People } from '../../board/people/people';
+import { changesIn } from '../../domain/edits';
 import type { ListItem } from '../../domain/records/lists';
 import { listWords as say } from '../../i18n/en/lists';
 import { Choice } from '../../ui/Choice';
@@ -66,7 +67,7 @@ export const ItemDialog = observer(function ItemDialog({
       label={say.item}
       text={item.text}
       changed={Object.keys(edits).length > 0}
-      onSave={(text) => lists.edit(item.id, { ...edits, text })}
+      onSave={(text) => lists.edit(item.id, changesIn<ItemEdit>({ ...edits, text }, item))}
       onDelete={() => lists.remove(item)}
       onClose={onClose}
     >

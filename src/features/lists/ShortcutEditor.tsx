@@ -23,7 +23,7 @@ function KeyDialog({ shortcut, onClose }: { shortcut: ShortcutKey; onClose: () =
       label={say.keyLabel}
       text={shortcut.label}
       changed={icon !== shortcut.icon}
-      onSave={(label) => shortcuts.save(label, shortcut.id, icon)}
+      onSave={(label) => shortcuts.edit(shortcut, { label, icon })}
       onDelete={() => shortcuts.remove(shortcut)}
       onClose={onClose}
     >

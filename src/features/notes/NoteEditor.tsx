@@ -43,7 +43,7 @@ export function NoteEditor({ params }: ScreenProps<'NoteEditor'>): ReactNode {
   }
 
   const save = useOnce(async () => {
-    const outcome = await notes.save(id, draft);
+    const outcome = await notes.save(id, draft, opened);
     if (outcome.ok) go.done();
     else if (outcome.problem.code !== 'notSaved') setRefusal(outcome.problem);
   });

@@ -33,7 +33,7 @@ export function PersonDialog({ id, onClose }: { id: string; onClose: () => void 
   }
 
   const save = useOnce(async () => {
-    const outcome = await roster.save(id, draft);
+    const outcome = await roster.save(id, draft, opened);
     if (outcome.ok) onClose();
     else if (outcome.problem.code !== 'notSaved') setProblem(outcome.problem);
   });

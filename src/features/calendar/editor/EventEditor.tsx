@@ -4,15 +4,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { Events } from '../../../board/calendar/events';
 import { useBoard, useDraft, useStore } from '../../../board/context';
-import {
-  changesIn,
-  checkDraft,
-  draftOf,
-  foreignZone,
-  isSeries,
-  newDraft,
-  withKind,
-} from '../../../domain/events/drafts';
+import { changesIn } from '../../../domain/edits';
+import { checkDraft, draftOf, foreignZone, isSeries, newDraft, withKind } from '../../../domain/events/drafts';
 import type { EventDraft, EventProblem } from '../../../domain/events/drafts';
 import { editScopes, type Opened, type Scope } from '../../../domain/events/series';
 import { newId } from '../../../domain/ids';
