@@ -3,6 +3,8 @@ import { aDinner, aDish } from '../../../test/kitchen';
 import { anItem } from '../../../test/records';
 import { addDays, daysFrom } from '../../domain/dates';
 import { ideasMatching } from '../../domain/dinners/menu';
+import { Lock } from '../safety/lock';
+import { Pin } from '../safety/pin';
 import { Dinners } from './dinners';
 import { Dishes } from './dishes';
 import { Tonight } from './tonight';
@@ -92,6 +94,52 @@ test('copying a week is not listed as a deletion when old dinners make room for 
   expect([menu(), await board.data.readCold('binEntries')]).toEqual(['Soup,Soup,-', []]);
   await board.notices.notice.action.run();
   expect([menu(), board.records.dinners.all.length]).toEqual(['-,-,-', 120]);
+});
+
+describe('overwriting', () => {
+  const soup = aDish('Soup', ['Leeks', 'Salt']);
+  const planned = () => kitchen({ dishes: [soup], dinners: [aDinner(WED, 'Soup', { shopped: true })] });
+  const stored = ({ records }) => [...records.dinners.all, ...records.dishes.all];
+  const lock = async (board) => {
+    await board.get(Pin).choose('1234');
+    board.get(Lock).shut();
+  };
+
+  describe.each([
+    ['a dinner', ({ dinners }) => dinners.plan(WED, 'Tacos')],
+    ['a dish’s ingredients', ({ dishes }) => dishes.save(soup.id, { name: 'Soup', ingredients: 'Leeks' })],
+  ])('%s', (_, overwrite) => {
+    test('can be undone, even after a double tap', async () => {
+      const home = await planned();
+      const before = stored(home.board);
+      await Promise.all([overwrite(home), overwrite(home), jest.advanceTimersByTimeAsync(100)]);
+      expect(stored(home.board)).not.toEqual(before);
+      expect(await home.board.data.readCold('binEntries')).toHaveLength(1);
+      await home.board.notices.notice.action.run();
+      expect(stored(home.board)).toEqual(before);
+    });
+
+    test('needs the PIN', async () => {
+      const home = await planned();
+      const before = stored(home.board);
+      await lock(home.board);
+      const outcome = overwrite(home);
+      await jest.advanceTimersByTimeAsync(100);
+      expect(home.board.get(Lock).asking).toBe(true);
+      home.board.get(Lock).answer(false);
+      expect([(await outcome).ok, stored(home.board)]).toEqual([false, before]);
+    });
+  });
+
+  test('what loses nothing, or is refused anyway, needs no PIN', async () => {
+    const { board, dinners, dishes, menu } = await planned();
+    await lock(board);
+    await dinners.plan(WED, 'soup');
+    await dinners.plan(THU, 'Tacos');
+    await dishes.save(soup.id, { name: 'Broth', ingredients: 'salt\nLeeks\nPeas' });
+    expect((await dinners.plan(WED, '')).problem.code).toBe('empty');
+    expect(menu()).toBe('Broth,Tacos,-');
+  });
 });
 
 describe('adding to shopping', () => {

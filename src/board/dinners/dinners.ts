@@ -11,8 +11,9 @@ import { dinnerWords as say } from '../../i18n/en/dinners';
 import { listWords } from '../../i18n/en/lists';
 import type { Board, Outcome, Writes } from '../board';
 import { Lists } from '../lists/lists';
-import { Bin } from '../safety/bin';
+import { Bin, type Deed } from '../safety/bin';
 import { Dishes } from './dishes';
+import { overwrite } from './overwrite';
 
 export interface Meal {
   readonly dinner: Dinner;
@@ -50,14 +51,18 @@ export class Dinners {
   }
 
   plan(date: CivilDate, typed: string): Promise<Outcome<TextProblem>> {
-    return this.board.commit<TextProblem>((writes) => {
+    const isSame = ({ name }: Dinner): boolean => matchKey(name) === matchKey(typed);
+    const loss = (): Deed | null => {
+      const old = this.on(date);
+      return old && !isSame(old) ? { name: old.name, table: 'dinners', message: say.replaced(old.name) } : null;
+    };
+    return overwrite<TextProblem>(this.board, loss, (writes) => {
       const problem = checkText(oneLine(typed), DISH_LIMITS.name);
       if (problem) return problem;
       const name = this.board.get(Dishes).named(typed)?.name ?? oneLine(typed);
       const old = this.on(date);
-      return this.keep(writes, [
-        { id: date, name, shopped: Boolean(old?.shopped && matchKey(old.name) === matchKey(name)) },
-      ]);
+      if (old && isSame(old)) writes.put('dinners', { ...old, name });
+      else this.keep(writes, [{ id: date, name, shopped: false }]);
     });
   }
 

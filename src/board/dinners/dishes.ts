@@ -1,10 +1,19 @@
 import { computed, makeObservable } from 'mobx';
-import { checkDish, dishFrom, draftOfDish, type DishDraft, type DishProblem } from '../../domain/dinners/dishes';
+import {
+  checkDish,
+  dishFrom,
+  draftOfDish,
+  dropsIngredients,
+  type DishDraft,
+  type DishProblem,
+} from '../../domain/dinners/dishes';
 import { rebased } from '../../domain/edits';
 import type { Dish } from '../../domain/records/dinners';
 import { matchKey } from '../../domain/text';
+import { dinnerWords as say } from '../../i18n/en/dinners';
 import type { Board, Outcome } from '../board';
-import { Bin } from '../safety/bin';
+import { Bin, type Deed } from '../safety/bin';
+import { overwrite } from './overwrite';
 
 /** The family's own dishes. */
 export class Dishes {
@@ -28,9 +37,15 @@ export class Dishes {
   /** Adds or changes a dish. Dinners planned with it follow a new name. */
   save(id: string, form: DishDraft, opened?: DishDraft): Promise<Outcome<DishProblem>> {
     const { dishes, dinners } = this.board.records;
-    return this.board.commit<DishProblem>((writes) => {
+    const draftOver = (old?: Dish): DishDraft => rebased(form, opened, old && draftOfDish(old));
+    const loss = (): Deed | null => {
       const old = dishes.get(id);
-      const draft = rebased(form, opened, old && draftOfDish(old));
+      if (!old || !dropsIngredients(old, draftOver(old))) return null;
+      return { name: say.ingredientsOf(old.name), table: 'dishes', message: say.ingredientsChanged(old.name) };
+    };
+    return overwrite<DishProblem>(this.board, loss, (writes) => {
+      const old = dishes.get(id);
+      const draft = draftOver(old);
       const problem = checkDish(id, draft, dishes.all);
       if (problem) return problem;
       const dish = dishFrom(id, draft);

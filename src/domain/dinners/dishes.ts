@@ -33,6 +33,11 @@ export const dishFrom = (id: string, draft: DishDraft): Dish => ({
   ingredients: ingredientsIn(draft.ingredients).filter(Boolean),
 });
 
+export function dropsIngredients(dish: Dish, draft: DishDraft): boolean {
+  const kept = new Set(ingredientsIn(draft.ingredients).map(matchKey));
+  return dish.ingredients.some((ingredient) => !kept.has(matchKey(ingredient)));
+}
+
 export function checkDish(id: string, draft: DishDraft, dishes: readonly Dish[]): DishProblem | null {
   const others = dishes.filter((dish) => dish.id !== id);
   const name = oneLine(draft.name);

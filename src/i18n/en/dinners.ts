@@ -23,6 +23,7 @@ export const dinnerWords = {
   moreIdeas: (n: number): string => `Type to find ${n} more.`,
   clear: 'Clear',
   cleared: (name: string): string => `Cleared “${name}”`,
+  replaced: (name: string): string => `Replaced “${name}”`,
   move: 'Move',
   moveTitle: (name: string): string => `Move ${name} to`,
   moveTo: (day: string, taken: string | undefined): string => (taken ? `${day}, swapping with ${taken}` : day),
@@ -47,6 +48,8 @@ export const dinnerWords = {
   noIngredients: 'No ingredients listed',
   name: 'Name',
   ingredients: 'Ingredients',
+  ingredientsOf: (name: string): string => `Ingredients of ${name}`,
+  ingredientsChanged: (name: string): string => `Changed the ingredients of “${name}”`,
   ingredientsHint: 'One on each line, as you would put it on the shopping list. You can paste them from a recipe.',
   ingredientsExample: '2 onions\nMinced beef\n500 g spaghetti',
   dishProblem(problem: DishProblem): string {
