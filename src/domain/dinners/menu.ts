@@ -1,4 +1,4 @@
-import { isDate, type CivilDate } from '../dates';
+import { addDays, daysFrom, isDate, startOfWeek, type CivilDate } from '../dates';
 import type { Dinner, Dish } from '../records/dinners';
 import { matchKey, searchKey } from '../text';
 
@@ -6,6 +6,15 @@ import { matchKey, searchKey } from '../text';
 export const WEEKS_AROUND = 4;
 /** More days than can be planned while any one of them is still to come, so no plan is forgotten before its day. */
 export const DINNERS_KEPT = 120;
+
+/** Up to seven other days for the dinner on `date`: those of the week shown and the days next to it, from today on. */
+export function daysToMoveTo(date: CivilDate, shownFrom: CivilDate, today: CivilDate, weekStart: number): CivilDate[] {
+  const first = date === shownFrom ? addDays(date, -1) : shownFrom;
+  const end = addDays(startOfWeek(today, weekStart), (WEEKS_AROUND + 1) * 7);
+  return daysFrom(first > today ? first : today, 8)
+    .filter((day) => day !== date && day < end)
+    .slice(0, 7);
+}
 
 export interface Idea {
   readonly key: string;

@@ -3,8 +3,8 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { useBoard, useDraft, useStore } from '../../board/context';
 import { Dinners } from '../../board/dinners/dinners';
-import type { CivilDate } from '../../domain/dates';
-import { ideasMatching } from '../../domain/dinners/menu';
+import { addDays, type CivilDate } from '../../domain/dates';
+import { daysToMoveTo, ideasMatching } from '../../domain/dinners/menu';
 import { words } from '../../i18n/en/common';
 import { dinnerWords as say } from '../../i18n/en/dinners';
 import { Row } from '../../ui/Box';
@@ -30,7 +30,7 @@ interface PlanDialogProps {
 export const PlanDialog = observer(function PlanDialog({ date, week, onClose }: PlanDialogProps): ReactNode {
   const { records } = useBoard();
   const dinners = useStore(Dinners);
-  const { wording } = useLocale();
+  const { today, weekStart, wording } = useLocale();
   const dinner = records.dinners.get(date);
   const [typed, setTyped] = useState<string | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
@@ -50,15 +50,18 @@ export const PlanDialog = observer(function PlanDialog({ date, week, onClose }: 
   const clear = useOnce(async () => dinner && closeIfDone(await dinners.clear(dinner)));
 
   if (moving && dinner) {
+    const dayName = (day: CivilDate): string =>
+      day === today ? say.tonight : day === addDays(today, 1) ? words.tomorrow : wording.date(day, 'weekday');
     return (
       <Dialog key="move" title={say.moveTitle(dinner.name)} onClose={() => setMoving(false)}>
-        {week.map((other) => {
+        {daysToMoveTo(date, week[0] ?? date, today, weekStart).map((other) => {
           const taken = records.dinners.get(other);
           return (
             other !== date && (
               <LinkRow
                 key={other}
-                label={say.moveTo(wording.date(other, 'weekday'), taken?.name)}
+                label={`${dayName(other)} ${wording.date(other, 'brief')}`}
+                detail={taken && say.swapsWith(taken.name)}
                 onPress={() => move(other)}
               />
             )

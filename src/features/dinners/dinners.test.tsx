@@ -42,7 +42,20 @@ test('a dish is picked in one tap, then moved to another day', async () => {
   await press('Tacos');
   await press(/^Friday.*Tacos/);
   await press('Move');
-  await press(/^Wednesday/);
+  await press('Tonight 10 Mar');
   expect(board.records.dinners.get('2027-03-10').name).toBe('Tacos');
   expect(control('button', /^Friday.*Soup/)).toBeOnTheScreen();
+});
+
+test('on the last day of the week, Move offers the days to come', async () => {
+  const { board } = await openApp({
+    now: '2027-03-14T12:00:00Z',
+    records: { dinners: [aDinner('2027-03-14', 'Soup')] },
+  });
+  await press(/^Dinners/);
+  await press(/^Tonight/);
+  await press('Move');
+  expect(control('button', /^Saturday/)).toHaveAccessibleName('Saturday 20 Mar');
+  await press('Tomorrow 15 Mar');
+  expect(board.records.dinners.all).toMatchObject([{ id: '2027-03-15', name: 'Soup' }]);
 });

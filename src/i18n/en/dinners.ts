@@ -26,7 +26,7 @@ export const dinnerWords = {
   replaced: (name: string): string => `Replaced “${name}”`,
   move: 'Move',
   moveTitle: (name: string): string => `Move ${name} to`,
-  moveTo: (day: string, taken: string | undefined): string => (taken ? `${day}, swapping with ${taken}` : day),
+  swapsWith: (name: string): string => `Swaps with ${name}`,
   copyLastWeek: 'Copy the week before',
   copied: 'Filled the free days from the week before',
   addToShopping: 'Add to shopping',
