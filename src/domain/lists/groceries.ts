@@ -39,13 +39,14 @@ const KNOWN = {
     pasta: 'pasta spaghetti noodle macaroni penne fusilli lasagne lasagna tagliatelle gnocchi',
     rice: 'rice couscous quinoa soup stock stock_cube broth gravy rice_pudding',
     wheat: `cereal flour oat porridge muesli granola cornflake yeast baking_powder baking_soda breadcrumb sugar
-      weetabix cheerio cornflour cornstarch chocolate_chip taco_shell`,
+      weetabix cheerio cornflour cornstarch chocolate_chip taco_shell corn_flake corn_flour bread_crumb oatmeal
+      bicarbonate_of_soda cream_of_tartar`,
     potato: 'bean lentil chickpea',
     fish: 'tuna sardine anchovy',
     bottle: `oil vinegar sauce ketchup mayonnaise mayo mustard pesto passata puree dressing syrup honey jam marmalade
       peanut_butter coconut_milk chopped_tomato olive pickle sweetcorn salt black_pepper spice paprika cumin cinnamon
       oregano curry powder vanilla paste salsa tahini nutella marmite jelly salad_cream lemon_juice ground_pepper
-      peppercorn turmeric nutmeg bay_leaf chilli_flake mixed_herb`,
+      peppercorn turmeric nutmeg bay_leaf chilli_flake pepper_flake mixed_herb salt_and_pepper`,
   },
   snacks: {
     biscuit: 'biscuit cookie cracker cereal_bar rice_cake',
@@ -69,18 +70,18 @@ const KNOWN = {
   },
   household: {
     paper: `toilet_paper toilet_roll loo_roll kitchen_roll kitchen_towel paper paper_towel tissue napkin foil cling_film
-      sandwich_bag freezer_bag`,
+      sandwich_bag freezer_bag plastic_wrap cling_wrap`,
     cleaning: `cleaner detergent bleach washing_up washing_powder washing_liquid dishwasher dishwasher_tablet
       dishwasher_salt dish_soap laundry softener sponge polish bin_bag bin_liner trash_bag fabric_conditioner
-      freshener rubber_glove`,
+      freshener rubber_glove garbage_bag`,
     basket: 'battery light_bulb lightbulb candle match filter',
   },
   care: {
     soap: `soap shampoo conditioner shower_gel deodorant lotion sun_cream sunscreen hand_cream razor tampon pad
-      hand_wash body_wash shaving_cream shaving_foam sanitary_towel cotton_wool cotton_bud`,
-    teeth: 'toothpaste toothbrush floss mouthwash',
-    medicine: 'medicine paracetamol ibuprofen aspirin plaster vitamin',
-    baby: 'nappy diaper wipe formula baby_food',
+      hand_wash body_wash shaving_cream shaving_foam sanitary_towel cotton_wool cotton_bud face_cream`,
+    teeth: 'toothpaste tooth_paste toothbrush floss mouthwash',
+    medicine: 'medicine paracetamol ibuprofen aspirin plaster vitamin cough_syrup',
+    baby: 'nappy diaper wipe formula baby_food baby_oil nappy_cream diaper_cream',
   },
   pets: {
     pet: 'cat_food dog_food pet_food fish_food litter dog_treat cat_treat dog_biscuit cat_biscuit kibble bird_seed',
@@ -104,6 +105,9 @@ export const iconOfAisle = (id: string): string | undefined =>
 
 const UNKNOWN: Grocery = { aisle: 'other', icon: 'basket' };
 
+/** Ginger or coriander, once it is ground. */
+const SPICE: Grocery = { aisle: 'cupboard', icon: 'bottle' };
+
 /** A can of beer, a tin of cat food and tin foil are not found with the tinned food. */
 const TINNED_ANYWAY: readonly BuiltInAisle[] = ['drinks', 'pets', 'household'];
 
@@ -113,6 +117,9 @@ const stem = (word: string): string =>
     .replace(/ves$/, 'f')
     .replace(/ve$/, 'f')
     .replace(/(?:ie|e|y)?s?$/, '');
+
+/** In the longest known name. */
+const MOST_WORDS = 3;
 
 let byName: Map<string, Grocery> | undefined;
 
@@ -132,12 +139,14 @@ function index(): Map<string, Grocery> {
 export function groceryOf(text: string): Grocery {
   const known = (byName ??= index());
   const name = searchKey(text).split(/[,(]| (?:for|with) /)[0] ?? '';
-  const words = (name.match(/[a-z\d]+/g) ?? []).map(stem);
+  const words = (name.replace(/&/g, ' and ').match(/[a-z\d]+/g) ?? []).map(stem);
   let found: Grocery | undefined;
-  for (let at = words.length - 1; at >= 0 && !found; at--)
-    found = known.get(`${words[at - 1]} ${words[at]}`) ?? known.get(words[at] ?? '');
+  for (let end = words.length; end > 0 && !found; end--)
+    for (let start = Math.max(end - MOST_WORDS, 0); start < end && !found; start++)
+      found = known.get(words.slice(start, end).join(' '));
   const grocery = found ?? UNKNOWN;
   if (/\bfrozen\b/.test(name)) return { ...grocery, aisle: 'frozen' };
+  if (grocery.aisle === 'produce' && /\bground\b/.test(name)) return SPICE;
   const kept = /\b(?:tins?|tinned|cans?|canned|dried)\b/.test(name);
   return kept && !TINNED_ANYWAY.includes(grocery.aisle) ? { ...grocery, aisle: 'cupboard' } : grocery;
 }
