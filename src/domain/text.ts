@@ -23,11 +23,24 @@ export function firstCharacters(text: string, count: number): string {
   return kept;
 }
 
-/** Typed or pasted text as one trimmed line. */
-export const oneLine = (text: string): string => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+/** Typed or pasted text as one trimmed line, without the zero-width spaces that messaging apps put in. */
+export const oneLine = (text: string): string =>
+  text
+    .replace(/[\u200b\u2060]/g, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+
+/** For a character class: the unseen marks that set the direction of writing. Right-to-left text needs them kept. */
+export const DIRECTION_MARKS = '\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069';
+
+const NOT_SPELLING = new RegExp(`[\u00ad${DIRECTION_MARKS}]`, 'g');
+const VISIBLE = new RegExp(`[^\\s\u00ad\u200b-\u200f\u2060${DIRECTION_MARKS}]`);
+
+export const isBlank = (text: string): boolean => !VISIBLE.test(text);
 
 /** Two texts name the same thing when their keys are equal. */
-export const matchKey = (text: string): string => oneLine(text).toLowerCase().normalize('NFC');
+export const matchKey = (text: string): string =>
+  oneLine(text.replace(NOT_SPELLING, '')).toLowerCase().normalize('NFC');
 
 /** For finding things: "creme" finds "Crème". */
 export const searchKey = (text: string): string =>
@@ -36,7 +49,7 @@ export const searchKey = (text: string): string =>
     .replace(/[\u0300-\u036f]/g, '');
 
 export function checkText(text: string, limit: number): TextProblem | null {
-  if (text.trim() === '') return { code: 'empty' };
+  if (isBlank(text)) return { code: 'empty' };
   return isLongerThan(text, limit) ? { code: 'tooLong', limit } : null;
 }
 

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../../domain/dates';
-import { entryAsSent, entryFrom, single, type Entry } from '../../domain/lists/entry';
+import { entryFrom, single, type Entry } from '../../domain/lists/entry';
 import { LIST_LIMITS, added, joined, openByName, ticked, withMore } from '../../domain/lists/items';
 import type { Line, ListProblem } from '../../domain/lists/items';
 import { linesIn } from '../../domain/lists/paste';
@@ -43,12 +43,12 @@ export class Lists {
 
   /** Adds lines as part of a plan. */
   write(writes: Writes, list: ListName, lines: readonly Line[]): ListProblem | void {
-    const { listItems, shortcutKeys, purchases } = this.board.records;
-    const texts = [...listItems.all, ...purchases.all].map(({ text }) => text);
-    // A name that the family has spelt out before, such as "4 Seasons", is not a quantity.
+    const { shortcutKeys, purchases } = this.board.records;
+    const texts = [...this.items('shopping'), ...purchases.all].map(({ text }) => text);
+    // "3 Horses" is among these only if the family meant it as a name: by the pencil, on a key or beside a quantity.
     const names = new Set([...texts, ...shortcutKeys.all.map(({ label }) => label)].filter(isNumbered).map(matchKey));
     const read = (line: Line): Entry => {
-      if (typeof line !== 'string') return list === 'todo' ? single(line.sent) : entryAsSent(line.sent);
+      if (typeof line !== 'string') return single(line.name);
       return list === 'todo' || names.has(matchKey(line)) ? single(line) : entryFrom(line);
     };
     return this.put(writes, list, lines.map(read));

@@ -1,4 +1,4 @@
-import { isHeading, linesOf, withoutBullet } from '../lists/entry';
+import { isHeading, linesOf, tidyLine, withoutBullet } from '../lists/lines';
 import type { Dish } from '../records/dinners';
 import { checkText, isLongerThan, matchKey, oneLine, type TextProblem } from '../text';
 
@@ -25,7 +25,9 @@ export const draftOfDish = ({ name, ingredients }: Omit<Dish, 'id'>): DishDraft 
 
 /** A heading leaves an empty line, so that a message can still give a line's number. */
 const ingredientsIn = (text: string): string[] =>
-  linesOf(text).map((line) => (isHeading(line) ? '' : withoutBullet(line)));
+  linesOf(text)
+    .map(tidyLine)
+    .map((line) => (isHeading(line) ? '' : withoutBullet(line)));
 
 export const dishFrom = (id: string, draft: DishDraft): Dish => ({
   id,

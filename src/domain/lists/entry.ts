@@ -1,4 +1,4 @@
-import { oneLine } from '../text';
+import { DIRECTION_MARKS } from '../text';
 
 /** One thing to put on a list. */
 export interface Entry {
@@ -45,8 +45,7 @@ function isCounted(name: string): boolean {
   );
 }
 
-/** "2 milk", "2x milk", "milk x2" and "Milk ×2" are two. Sizes such as "screws 4 x 40" are left alone. */
-export function entryFrom(line: string): Entry {
+function quantified(line: string): Entry {
   const [, name, count] = AFTER.exec(line) ?? [];
   if (name && (!/\d$/.test(name) || AS_SENT.test(line))) return { text: name, quantity: Number(count) };
   const [, number, times, rest] = BEFORE.exec(line) ?? [];
@@ -54,18 +53,11 @@ export function entryFrom(line: string): Entry {
   return counted ? { text: rest, quantity: Number(number) } : single(line);
 }
 
-/** A line of the board's own share text, in which only a closing "×2" is a quantity. */
-export function entryAsSent(line: string): Entry {
-  const [, text, count] = AS_SENT.exec(line) ?? [];
-  return text ? { text, quantity: Number(count) } : single(line);
+const MARKED = new RegExp(`^([${DIRECTION_MARKS}]{0,4})(.*?)([${DIRECTION_MARKS}]{0,4})$`);
+
+/** "2 milk", "2x milk", "milk x2" and "Milk ×2" are two. Sizes such as "screws 4 x 40" are left alone. */
+export function entryFrom(line: string): Entry {
+  const [, opening = '', seen = line, closing = ''] = MARKED.exec(line) ?? [];
+  const { text, quantity } = quantified(seen);
+  return { text: opening + text + closing, quantity };
 }
-
-export const linesOf = (text: string, most?: number): string[] =>
-  text.split(/\r\n|[\r\n\u2028\u2029]/, most).map(oneLine);
-
-/** "For the sauce:" names the lines under it. With a bullet, it is one of them. */
-export const isHeading = (line: string): boolean => line.endsWith(':') && withoutBullet(line) === line;
-
-/** Lists copied from recipes and notes come with bullets, boxes and numbering. */
-export const withoutBullet = (line: string): string =>
-  line.replace(/^(?:[•◦·▢☐□]\s*|(?:[-–*](?: \[ ?\])?|\[ ?\]|\d{1,3}[.)])(?: |$))/, '');

@@ -23,8 +23,8 @@ export type ListProblem =
   | { code: 'noRoom'; room: number; wanted: number }
   | { code: 'longLine'; start: string };
 
-/** As a person wrote it, or as the board's own share text gave it. */
-export type Line = string | { readonly sent: string };
+/** Text that may hold a quantity, or a name that the board's own share text gave as holding none. */
+export type Line = string | { readonly name: string };
 
 /** The open shopping items, by the key of their text. To-dos never merge. */
 export const openByName = (items: readonly ListItem[]): Map<string, ListItem> =>

@@ -1,21 +1,29 @@
-import { isHeading, linesOf, withoutBullet } from './entry';
+import { matchKey } from '../text';
 import { LIST_LIMITS, type Line, type ListProblem } from './items';
-import { BULLET, withoutNumber } from './sharing';
+import { isHeading, linesOf, tidyLine, withoutBullet } from './lines';
+import { isWholeName, withoutNumber } from './sharing';
+
+/** Alone, "3. Advent candle" is not part of a numbered list, and the dash of "-5 screenwash" is a minus. */
+const alone = (line: string): string => (/^-?\d/.test(line) ? line : withoutBullet(line) || line);
 
 /**
  * The things named in typed or pasted text. Among several lines, one that ends in a colon is a heading, and so is one
- * of `titles`, which marks the text as the board's own.
+ * of `titles`, which marks the text as laid out like the board's own.
  */
 export function linesIn(typed: string, titles: readonly string[]): Line[] | ListProblem {
-  const all = linesOf(typed, LIST_LIMITS.lines + 1);
-  if (all.length > LIST_LIMITS.lines) return { code: 'tooManyLines' };
-  const lines = all.filter(Boolean);
-  if (lines.length <= 1) return lines.map((line) => (line.startsWith(BULLET) ? line.slice(BULLET.length) : line));
-  const isTitle = (line: string): boolean => titles.includes(withoutNumber(line));
+  const raw = linesOf(typed, LIST_LIMITS.lines + 1);
+  if (raw.length > LIST_LIMITS.lines) return { code: 'tooManyLines' };
+  const lines = raw.map(tidyLine);
+  const filled = lines.filter(Boolean);
+  if (filled.length <= 1) return filled.map(alone);
+  const titleKeys = titles.map(matchKey);
+  const isTitle = (line: string): boolean => titleKeys.includes(withoutNumber(matchKey(line)));
   const own = lines.some(isTitle);
-  return lines.flatMap((line): Line | [] => {
-    if (own && line.startsWith(BULLET)) return { sent: line.slice(BULLET.length) };
+  return lines.flatMap((line, index): Line | [] => {
+    // An aisle's name may itself begin with a number or a bullet.
+    if (own && line.endsWith(':') && (lines[index - 1] === '' || /^\d/.test(line))) return [];
     const text = withoutBullet(line);
-    return text === '' || isTitle(line) || isHeading(line) ? [] : text;
+    if (text === '' || isTitle(line) || isHeading(line)) return [];
+    return own && isWholeName(raw[index] ?? '') ? { name: text } : text;
   });
 }
