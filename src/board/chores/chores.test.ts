@@ -5,6 +5,7 @@ import { aPerson, anEvent } from '../../../test/records';
 import { draftOfChore, newChoreDraft } from '../../domain/chores/drafts';
 import { dueDays, whoseTurn } from '../../domain/chores/turns';
 import { addDays, daysFrom, toDay } from '../../domain/dates';
+import { Roster } from '../people/roster';
 import { Chores } from './chores';
 import { Rota } from './rota';
 
@@ -75,6 +76,36 @@ describe('turns', () => {
     await tick('Ana');
     await board.commit((writes) => writes.remove('people', 'Ana'));
     expect(turns(3)).toBe('- Ben Cat');
+  });
+
+  test('removing someone who missed a turn leaves today’s alone, and so does Undo', async () => {
+    const { board, turns, tick, goTo } = await family();
+    await tick('Ana');
+    await goTo('2027-03-10');
+    await board.get(Roster).remove(ben);
+    expect(turns(5, MONDAY)).toBe('Ana - Cat Ana Cat');
+    await board.notices.notice.action.run();
+    expect(turns(5, MONDAY)).toBe('Ana Ben Cat Ana Ben');
+  });
+
+  test('adding someone leaves past turns alone, so a forgotten tick can still be made', async () => {
+    const { turns, tick, edit, goTo } = await family({ people: ['Ana', 'Ben'] });
+    await tick('Ana');
+    await goTo('2027-03-10');
+    await edit({ people: ['Ana', 'Ben', 'Cat'] });
+    expect(turns(6, MONDAY)).toBe('Ana Ben Ana Ben Cat Ana');
+    await tick('Ana');
+    await edit({ title: 'Recycling' });
+    expect((await tick('Ben', true, '2027-03-09')).ok).toBe(true);
+    expect(turns(6, MONDAY)).toBe('Ana Ben Ana Ben Cat Ana');
+  });
+
+  test('a turn that is unticked after a change stays with whoever had it', async () => {
+    const { turns, tick, edit } = await family();
+    await tick('Ana');
+    await edit({ next: 'Cat' });
+    await tick('Ana', false);
+    expect(turns(3)).toBe('Ana Cat Ana');
   });
 
   test('whoever was next stays next when the chore is edited', async () => {

@@ -2,7 +2,7 @@ import { computedStruct, makeObservable } from 'mobx';
 import { CHORE_LIMITS, checkChore, checkReward, draftOfChore } from '../../domain/chores/drafts';
 import type { ChoreDraft, ChoreProblem, RewardDraft } from '../../domain/chores/drafts';
 import { CHORE_DAYS_KEPT, starsOf } from '../../domain/chores/stars';
-import { lineFrom, nextDueDays, whoseTurn } from '../../domain/chores/turns';
+import { dueDays, lineFrom, nextDueDays, whoseTurn } from '../../domain/chores/turns';
 import { addDays, daysFrom, fromDay, startOfWeek, toDay, type CivilDate } from '../../domain/dates';
 import { rebased } from '../../domain/edits';
 import { forgotten } from '../../domain/history';
@@ -83,7 +83,8 @@ export class Chores {
     const isIn = (personId: string): boolean => draft.people.includes(personId) && household.isPresent(personId);
     const oldLine = old?.takesTurns ? lineFrom(old.people, whoseTurn(old, toDay(date), household), isIn) : [];
     const personId = [next ?? '', ...oldLine, ...draft.people].find(isIn);
-    return personId && draft.takesTurns ? { ...chore, turn: { date, personId } } : chore;
+    if (!personId || !draft.takesTurns) return chore;
+    return { ...chore, turn: { date, personId, earlier: old?.takesTurns ? this.turnsBefore(old, date) : [] } };
   }
 
   save(id: string, form: ChoreDraft, opened?: ChoreDraft): Promise<Outcome<ChoreProblem>> {
@@ -100,6 +101,16 @@ export class Chores {
     return this.board
       .get(Bin)
       .discard<never>({ name: title, table: 'chores' }, (writes) => writes.remove('chores', id));
+  }
+
+  /** Part of a plan that removes a person: counts their chores' turns from today, so that only coming turns move up. */
+  settleTurnsOf(writes: Writes, leaverId: string): void {
+    for (const chore of this.rota.all) {
+      if (!chore.takesTurns || chore.people.length < 2 || !chore.people.includes(leaverId)) continue;
+      const date = this.firstOpenDay(chore);
+      const personId = whoseTurn(chore, toDay(date), this.rota.household) ?? leaverId;
+      writes.put('chores', { ...chore, turn: { date, personId, earlier: this.turnsBefore(chore, date) } });
+    }
   }
 
   /** Says what the state should be, so a second tap that arrives early changes nothing. */
@@ -140,6 +151,17 @@ export class Chores {
     return takesTurns && this.rota.ticksOn(today).some(({ choreId }) => choreId === id) ? addDays(today, 1) : today;
   }
 
+  /** Whose turns they were in the week before a day, which is as far back as a forgotten tick can be made. */
+  private turnsBefore(chore: Chore, before: CivilDate): { date: CivilDate; personId: string }[] {
+    const { household } = this.rota;
+    return dueDays(chore, toDay(before) - 7, toDay(before) - 1, household).flatMap((day) => {
+      const date = fromDay(day);
+      const tick = this.rota.ticksOn(date).find(({ choreId }) => choreId === chore.id);
+      const personId = tick?.personId ?? whoseTurn(chore, day, household);
+      return personId ? { date, personId } : [];
+    });
+  }
+
   private keepTicks(writes: Writes, date: CivilDate, ticks: readonly Tick[]): void {
     const { all } = this.board.records.choreDays;
     if (ticks.length === 0) return writes.remove('choreDays', date);
@@ -155,6 +177,7 @@ export class Chores {
     if (!chore.takesTurns || chore.people.length < 2 || newer) return;
     const date = addDays(doneOn, 1);
     const personId = whoseTurn(chore, toDay(date), this.rota.household);
-    if (personId) writes.put('chores', { ...chore, turn: { date, personId } });
+    const earlier = chore.turn?.earlier?.filter((turn) => turn.date < date) ?? [];
+    if (personId) writes.put('chores', { ...chore, turn: { date, personId, earlier } });
   }
 }

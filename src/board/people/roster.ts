@@ -10,6 +10,7 @@ import { moved, nextPosition } from '../../domain/order';
 import type { Person } from '../../domain/records/people';
 import { peopleWords } from '../../i18n/en/people';
 import type { Board, Outcome } from '../board';
+import { Chores } from '../chores/chores';
 import { Bin } from '../safety/bin';
 
 /** Changes who is in the family. `People` reads it, and is all that Home needs. */
@@ -37,6 +38,9 @@ export class Roster {
   /** Their events stay, and are theirs again after Undo. */
   remove({ id, name }: Person): Promise<Outcome> {
     const deed = { name, table: 'people', message: peopleWords.removed(name) } as const;
-    return this.board.get(Bin).discard<never>(deed, (writes) => writes.remove('people', id));
+    return this.board.get(Bin).discard<never>(deed, (writes) => {
+      this.board.get(Chores).settleTurnsOf(writes, id);
+      writes.remove('people', id);
+    });
   }
 }

@@ -56,6 +56,8 @@ export function lineFrom(
 
 /** Who has the first turn on or after a day. A day that is skipped uses up nobody's turn; one left undone does. */
 export function whoseTurn(chore: Schedule, day: DayNumber, household: Household): string | undefined {
+  const settled = chore.turn?.earlier?.find(({ date }) => toDay(date) === day);
+  if (settled) return settled.personId;
   const line = lineFrom(chore.people, chore.turn?.personId, household.isPresent);
   if (line.length < 2) return line[0];
   const turns = turnsBetween(chore, toDay(chore.turn?.date ?? chore.date), day, household);

@@ -1,5 +1,13 @@
 import { date, flag, integer, listOf, nullable, number, reference, shape, text, time } from './fields';
-import type { RecordOf, Table } from './fields';
+import type { Field, RecordOf, Table } from './fields';
+
+/** For a part of a shape that may be left out. */
+const optional = <T>(field: Field<T>): Field<T | undefined> => ({
+  column: field.column,
+  accepts: (value): value is T | undefined => value === undefined || field.accepts(value),
+});
+
+const aTurn = { date, personId: reference };
 
 const chores = {
   since: 2,
@@ -17,8 +25,11 @@ const chores = {
     people: listOf(reference),
     /** One person at a time. Otherwise each of them does it. */
     takesTurns: flag,
-    /** The first turn on or after `date` is this person's. Every other turn is counted from it. */
-    turn: nullable(shape({ date, personId: reference })),
+    /**
+     * The first turn on or after `date` is this person's, and other turns are counted from it. Those of the week before
+     * the latest change are listed in `earlier`, since counting back past a change would give them to other people.
+     */
+    turn: nullable(shape({ ...aTurn, earlier: optional(listOf(shape(aTurn))) })),
     position: number,
   },
 } satisfies Table;
