@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { Chores } from '../../board/chores/chores';
 import { useBoard, useComputed, useStore } from '../../board/context';
 import type { Duty } from '../../domain/chores/duties';
-import { addDays, type CivilDate } from '../../domain/dates';
+import { addDays, startOfWeek, toDay, type CivilDate } from '../../domain/dates';
 import type { Person } from '../../domain/records/people';
 import { choreWords as say } from '../../i18n/en/chores';
 import { Column, Row } from '../../ui/Box';
@@ -35,15 +35,15 @@ export const PersonColumn = observer(function PersonColumn(props: PersonColumnPr
   const { person, date, day, roomy, onCelebrate } = props;
   const { notices, records } = useBoard();
   const chores = useStore(Chores);
-  const { today } = useLocale();
+  const { today, weekStart } = useLocale();
   const { colors, dp, target } = useTheme();
   const styles = useStyles();
   // Compared by value, so that one person's tick leaves the other columns alone.
-  const { duties, stars, lastWeek } = useComputed(
+  const { duties, stars, weekBefore } = useComputed(
     () => ({
       duties: day.get().filter(({ personId }) => personId === person.id),
       stars: chores.starsInWeekOf(date, person.id),
-      lastWeek: chores.starsInWeekOf(addDays(date, -7), person.id),
+      weekBefore: chores.starsInWeekOf(addDays(date, -7), person.id),
     }),
     [chores, date, day, person.id],
     compareStructural,
@@ -60,6 +60,7 @@ export const PersonColumn = observer(function PersonColumn(props: PersonColumnPr
     [chores, date, notices, onCelebrate],
   );
 
+  const week = Math.floor((toDay(date) - toDay(startOfWeek(today, weekStart))) / 7);
   const reward = records.rewards.get(person.id);
   const done = duties.filter((duty) => duty.done).length;
   const allDone = done > 0 && done === duties.length;
@@ -92,7 +93,7 @@ export const PersonColumn = observer(function PersonColumn(props: PersonColumnPr
             <Icon filled icon={Star} tone={person.color} />
           </Bounce>
           <Text size="caption" weight="bold" grow>
-            {say.starsThisWeek(stars)}
+            {say.starsIn(stars, week)}
           </Text>
         </Row>
       )}
@@ -102,9 +103,9 @@ export const PersonColumn = observer(function PersonColumn(props: PersonColumnPr
       <View style={styles.rest}>
         {duties.length === 0 && <Icon icon={TreePalm} tone={person.color} size={dp(80)} />}
       </View>
-      {lastWeek > 0 && (
+      {weekBefore > 0 && (
         <Text size="caption" tone="muted" center>
-          {say.lastWeek(lastWeek)}
+          {say.starsBefore(weekBefore, week)}
         </Text>
       )}
     </View>

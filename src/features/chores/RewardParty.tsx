@@ -69,7 +69,7 @@ function Party({ person, reward, stars, onClose }: RewardPartyProps): ReactNode 
         {reward.title}
       </Text>
       <Text size="label" tone="muted" center>
-        {say.starsThisWeek(stars)}
+        {say.starsInAWeek(stars)}
       </Text>
       <Button kind="primary" icon={PartyPopper} label={say.hooray} onPress={onClose} />
     </ModalView>

@@ -57,6 +57,22 @@ test('the tick that reaches the reward throws a party, and the next does not', a
   expect(screen.getByText('All done!')).toBeOnTheScreen();
 });
 
+test.each([
+  ['Monday', '15', 'Previous day', ['2 stars last week', 'The week before: 1 star']],
+  ['Sunday', '14', 'Next day', ['0 stars next week', 'This week: 2 stars']],
+])('on a %s, a day of another week names its stars’ week', async (_, day, arrow, texts) => {
+  const chore = aChore('Bins', [ana.id], { date: '2027-03-01' });
+  const choreDays = ['2027-03-07', '2027-03-14'].map((id, position) => ({
+    id,
+    position,
+    ticks: [{ choreId: chore.id, personId: ana.id, stars: position + 1 }],
+  }));
+  await openApp({ now: `2027-03-${day}T12:00:00Z`, records: { people, chores: [chore], choreDays } });
+  await press(/^Chores/);
+  await press(arrow);
+  for (const text of texts) expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
 test('a tick redraws its own card and no other', async () => {
   const chores = [
     aChore('Bed', [ana.id, ben.id], { icon: 'bed' }),

@@ -21,8 +21,11 @@ export const choreWords = {
   dayOff: 'A day off',
   notYet: 'A chore can be ticked when its day comes.',
   starsOfGoal: (earned: number, goal: number): string => `${earned} of ${goal}`,
-  starsThisWeek: (n: number): string => `${stars(n)} this week`,
-  lastWeek: (n: number): string => `Last week: ${stars(n)}`,
+  /** `week` is 0 for this week, -1 for last week and 1 for next. */
+  starsIn: (n: number, week: number): string => `${stars(n)} ${week === 0 ? 'this' : week < 0 ? 'last' : 'next'} week`,
+  starsBefore: (n: number, week: number): string =>
+    `${week === 0 ? 'Last week' : week < 0 ? 'The week before' : 'This week'}: ${stars(n)}`,
+  starsInAWeek: (n: number): string => `${stars(n)} in one week`,
   towards: (name: string, reward: string): string => `${name}’s stars towards ${reward}`,
   earned: 'Earned!',
   earnedBy: (name: string, reward: string): string => `${name}: ${reward}. Earned!`,
