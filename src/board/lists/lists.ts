@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '../../domain/dates';
-import { entryFrom, single, type Entry } from '../../domain/lists/entry';
+import type { Entry } from '../../domain/lists/entry';
 import { LIST_LIMITS, added, joined, openByName, ticked, withMore } from '../../domain/lists/items';
 import type { Line, ListProblem } from '../../domain/lists/items';
-import { linesIn } from '../../domain/lists/paste';
+import { asWritten, groceryReader, linesIn } from '../../domain/lists/paste';
 import type { ListItem, ListName } from '../../domain/records/lists';
 import { checkText, matchKey, oneLine } from '../../domain/text';
 import { listWords as say } from '../../i18n/en/lists';
@@ -45,12 +45,7 @@ export class Lists {
   write(writes: Writes, list: ListName, lines: readonly Line[]): ListProblem | void {
     const { shortcutKeys, purchases } = this.board.records;
     const texts = [...this.items('shopping'), ...purchases.all].map(({ text }) => text);
-    // "3 Horses" is among these only if the family meant it as a name: by the pencil, on a key or beside a quantity.
-    const names = new Set([...texts, ...shortcutKeys.all.map(({ label }) => label)].filter(isNumbered).map(matchKey));
-    const read = (line: Line): Entry => {
-      if (typeof line !== 'string') return single(line.name);
-      return list === 'todo' || names.has(matchKey(line)) ? single(line) : entryFrom(line);
-    };
+    const read = list === 'todo' ? asWritten : groceryReader([...texts, ...shortcutKeys.all.map(({ label }) => label)]);
     return this.put(writes, list, lines.map(read));
   }
 
@@ -120,5 +115,3 @@ export class Lists {
     });
   }
 }
-
-const isNumbered = (text: string): boolean => /^\d/.test(text);

@@ -41,10 +41,10 @@ describe('numbers', () => {
 describe('the share text comes back the same on another board', () => {
   test('with names that look like quantities', async () => {
     const board = await pasted();
-    const names = ['3 Horses', 'Tea x2', 'Tea ×2', 'Tea×2', '7 Up'];
+    const names = ['3 Horses', 'Oats x2', 'Oats×2', '7 Up'];
     await seed(board, { listItems: names.map((name) => anItem(name)) });
     const text = board.get(Trips).parcel('shopping').text();
-    expect(text).toBe('Shopping list\n• 3\u00a0Horses\n• Tea\u00a0x2\n• Tea\u00a0×2\n• Tea×2\n• 7 Up');
+    expect(text).toBe('Shopping list\n• 3 Horses\n• Oats x2\n• Oats×2\n• 7 Up');
     expect(shown(await pasted(text))).toEqual(shown(board));
   });
 

@@ -29,7 +29,8 @@ const ALSO_THINGS = /^(?:rolls?|cheeses?|cups?|jars?|bags?|pots?)$/i;
 
 const AFTER = /^(.+?)(?: ?× ?| x ?)([1-9]\d?)$/i;
 const BEFORE = /^([1-9]\d?)( ?[x×])? (.+)$/i;
-const AS_SENT = /^(.+) ×([1-9]\d?)$/;
+/** A quantity as the share text writes it. */
+export const AS_SENT = /. ×[1-9]\d?$/;
 
 export const single = (text: string): Entry => ({ text, quantity: 1 });
 

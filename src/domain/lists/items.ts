@@ -23,8 +23,8 @@ export type ListProblem =
   | { code: 'noRoom'; room: number; wanted: number }
   | { code: 'longLine'; start: string };
 
-/** Text that may hold a quantity, or a name that the board's own share text gave as holding none. */
-export type Line = string | { readonly name: string };
+/** Text as a person wrote it, or a line laid out as in the board's own share text. */
+export type Line = string | { readonly sent: string };
 
 /** The open shopping items, by the key of their text. To-dos never merge. */
 export const openByName = (items: readonly ListItem[]): Map<string, ListItem> =>

@@ -1,7 +1,8 @@
 import { matchKey } from '../text';
+import { AS_SENT, entryFrom, single, type Entry } from './entry';
 import { LIST_LIMITS, type Line, type ListProblem } from './items';
 import { isHeading, linesOf, tidyLine, withoutBullet } from './lines';
-import { isWholeName, withoutNumber } from './sharing';
+import { BULLET, withoutNumber } from './sharing';
 
 /** Alone, "3. Advent candle" is not part of a numbered list, and the dash of "-5 screenwash" is a minus. */
 const alone = (line: string): string => (/^-?\d/.test(line) ? line : withoutBullet(line) || line);
@@ -24,6 +25,23 @@ export function linesIn(typed: string, titles: readonly string[]): Line[] | List
     if (own && line.endsWith(':') && (lines[index - 1] === '' || /^\d/.test(line))) return [];
     const text = withoutBullet(line);
     if (text === '' || isTitle(line) || isHeading(line)) return [];
-    return own && isWholeName(raw[index] ?? '') ? { name: text } : text;
+    return own && line.startsWith(BULLET) ? { sent: text } : text;
   });
+}
+
+export const asWritten = (line: Line): Entry => single(typeof line === 'string' ? line : line.sent);
+
+/**
+ * Reads quantities out of lines, given the names that the family has used. "3 Horses" is among those only if they meant
+ * it as a name. Share text writes a quantity in one way alone, but "• 2 milk" is a line that someone has added to it.
+ */
+export function groceryReader(names: readonly string[]): (line: Line) => Entry {
+  let keys: ReadonlySet<string> | undefined;
+  const isKnown = ({ text }: Entry): boolean => (keys ??= new Set(names.map(matchKey))).has(matchKey(text));
+  return (line) => {
+    const whole = asWritten(line);
+    const counted = entryFrom(whole.text);
+    if (counted.text === whole.text || isKnown(whole)) return whole;
+    return typeof line === 'string' || AS_SENT.test(line.sent) || isKnown(counted) ? counted : whole;
+  };
 }

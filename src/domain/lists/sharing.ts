@@ -1,6 +1,5 @@
 import type { ListItem } from '../records/lists';
 import { firstCharacters, utf8 } from '../text';
-import { entryFrom } from './entry';
 import { briefly } from './shown';
 
 /** Open items, under an aisle's name when the list is grouped. */
@@ -9,22 +8,12 @@ export interface Group {
   readonly items: readonly ListItem[];
 }
 
-const BULLET = '• ';
+export const BULLET = '• ';
 
 /** What a QR code of 77 modules a side holds. On the smallest screen each module is then still four dp wide. */
 export const CODE_BYTES = 520;
 
-/** A name that reads as a quantity, such as "3 Horses", is held together by no-break spaces, which look no different. */
-function lineOf(item: ListItem): string {
-  const line = briefly(item);
-  const misread = item.list === 'shopping' && entryFrom(line).text !== item.text;
-  return BULLET + (misread ? line.replace(/ /g, '\u00a0') : line);
-}
-
-/** Whether a line of share text is all name: no ordinary space sets a quantity apart. */
-export const isWholeName = (line: string): boolean =>
-  line.startsWith(BULLET) && !line.slice(BULLET.length).trim().includes(' ');
-
+const lineOf = (item: ListItem): string => BULLET + briefly(item);
 const headingLines = ({ heading }: Group): string[] => (heading === null ? [] : ['', `${heading}:`]);
 const numbered = (title: string, part: number, parts: number): string => `${title} (${part}/${parts})`;
 const bytesIn = (lines: readonly string[]): number => utf8(lines.join('\n')).length;
