@@ -1,7 +1,6 @@
 import { action, makeObservable, observableRef } from 'mobx';
 import type { PickedFile } from '../../device/files/types';
 import type { Photo } from '../../domain/records/photos';
-import { wallClockAt } from '../../domain/zones';
 import { BackupError, type BackupFault, type BoardRecords, type Step } from '../../formats/backup/format';
 import { openBackup, type OpenBackup } from '../../formats/backup/read';
 import { writeBackup } from '../../formats/backup/write';
@@ -122,13 +121,6 @@ export class Backup {
     if (this.running) this.running.cancelled = true;
     this.release();
     this.show(null);
-  }
-
-  /** "6 January 2027" and the time, for an instant. */
-  words(instant: number): { date: string; time: string } {
-    const { wording } = this.board.preferences;
-    const { date, time } = wallClockAt(instant, this.board.clock.zone);
-    return { date: wording.date(date, 'dated'), time: wording.time(time) };
   }
 
   private async run(work: Work, job: (step: Step) => Promise<BackupState | null>): Promise<void> {

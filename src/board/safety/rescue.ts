@@ -1,20 +1,16 @@
-import type { RowName } from '../../data/repair';
 import { sameRecord } from '../../domain/records/rows';
-import { FIRST_UPKEEP, type Upkeep } from '../../domain/records/safety';
-import type { AnyRecord, Change } from '../../domain/records/tables';
-import { SNAPSHOT_MARK } from '../../domain/safety/snapshotMark';
+import type { Change } from '../../domain/records/tables';
+import { SNAPSHOT_MARK, markAt } from '../../domain/safety/snapshotMark';
 import type { BoardRecords } from '../../formats/backup/format';
-import type { OpenBackup } from '../../formats/backup/read';
-import { firstWhole, snapshotOf } from '../../formats/backup/snapshot';
 import { words } from '../../i18n/en/common';
 import { snapshotWords as say } from '../../i18n/en/snapshot';
 import type { Board } from '../board';
 import { Bin } from './bin';
+import { lastCopy, recordIn } from './lastCopy';
 import { Lock } from './lock';
-import { countsOf, familyRecords, recordsOf, type Counts } from './reading';
+import { countsOf, recordsOf, type Counts } from './reading';
 import { RecentlyDeleted } from './recentlyDeleted';
 import { replaceRecords } from './restore';
-import { SeenTime } from './seenTime';
 import type { Snapshot } from './snapshot';
 
 export interface Offer {
@@ -24,37 +20,16 @@ export interface Offer {
   readonly copy: { readonly createdAt: number; readonly records: BoardRecords; readonly counts: Counts } | null;
 }
 
-const markAt = (lastBackupAt: number | null): Upkeep => ({ ...FIRST_UPKEEP, id: SNAPSHOT_MARK, lastBackupAt });
-
-const recordIn = (copy: OpenBackup | null, { table, id }: RowName): AnyRecord | null =>
-  copy?.records.get(table)?.find((record) => record.id === id) ?? null;
-
-/** Takes the daily snapshot, and mends the board from it. */
+/** Mends the board from the daily snapshot. */
 export class Rescue {
   constructor(
     private readonly board: Board,
     private readonly snapshot: Snapshot,
   ) {}
 
-  async takeSnapshot(): Promise<void> {
-    const { board } = this;
-    const createdAt = board.clock.now();
-    const { mark } = this.snapshot;
-    // The mark goes first: after a kill, a snapshot without one would be offered to a board that has lost nothing.
-    // Writing also shows up a database that a browser has deleted since the last write.
-    const marked = await board.data.commit((writes) => {
-      if (this.snapshot.boardIsEmpty || (mark && !this.snapshot.mark)) return 'lost';
-      return writes.put('upkeep', { ...markAt(mark?.lastBackupAt ?? null), seenMs: board.get(SeenTime).now() });
-    });
-    if (!marked.ok) return;
-    const records = await this.withLastReadable(await familyRecords(board));
-    await (await board.capability('snapshots')).write(await snapshotOf(records, createdAt));
-    await board.data.commit((writes) => this.snapshot.mark && writes.put('upkeep', markAt(createdAt)));
-  }
-
   async offerFor(damaged: boolean): Promise<Offer | null> {
     const { board } = this;
-    const found = await this.lastCopy();
+    const found = await lastCopy(board);
     if (!found && !damaged) return null;
     const copy = found && {
       createdAt: found.createdAt,
@@ -104,7 +79,7 @@ export class Rescue {
     const question = { title: say.mendTitle(this.snapshot.unreadable), detail: say.mendDetail, confirm: say.repair };
     if (!(await board.notices.confirm(question))) return;
     await this.change(async () => {
-      const copy = await this.lastCopy();
+      const copy = await lastCopy(board);
       await (await board.data.repair()).mend((row) => recordIn(copy, row));
       const left = board.data.unreadable();
       if (left > 0) board.notices.warn(say.unreadable(left));
@@ -132,23 +107,6 @@ export class Rescue {
       board.notices.warn(words.notSaved);
     });
     await snapshot.review();
-  }
-
-  private async lastCopy(): Promise<OpenBackup | null> {
-    return firstWhole(await (await this.board.capability('snapshots')).read());
-  }
-
-  /** A record that has become unreadable is carried from snapshot to snapshot as it last was. */
-  private async withLastReadable(records: BoardRecords): Promise<BoardRecords> {
-    const { data } = this.board;
-    if (data.unreadable() === 0) return records;
-    const copy = await this.lastCopy();
-    const all = new Map(records);
-    for (const row of await (await data.repair()).unreadableRows()) {
-      const record = recordIn(copy, row);
-      if (record) all.set(row.table, [...(all.get(row.table) ?? []), record]);
-    }
-    return all;
   }
 
   /** What would turn those records into the board's present ones. */

@@ -16,7 +16,7 @@ const RETRY_MS = 60 * MINUTE_MS;
 /** What a new board has, or what passes by itself. */
 const SLIGHT: readonly TableName[] = ['settings', 'shortcutKeys', 'timers', 'reminderMarks'];
 
-/** Decides when the daily snapshot is taken and when it is offered. `Rescue` does the work, and loads only then. */
+/** Decides when the daily snapshot is taken and when it is offered. The code for each loads only then. */
 export class Snapshot {
   /** While this stands, no snapshot is taken and no photo file is swept away. */
   offer: Offer | null = null;
@@ -108,7 +108,7 @@ export class Snapshot {
   private async take(): Promise<void> {
     if (!this.isDue()) return;
     await this.examine();
-    if (!this.offer) await (await this.rescue()).takeSnapshot();
+    if (!this.offer) await (await import('./takeSnapshot')).takeSnapshot(this.board, this);
   }
 
   private async examine(): Promise<void> {

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useStore } from '../../board/context';
+import { useBoard, useStore } from '../../board/context';
 import { Backup, type Preview } from '../../board/safety/backup';
 import { backupWords as say } from '../../i18n/en/backup';
 import { words } from '../../i18n/en/common';
@@ -9,9 +9,10 @@ import { Dialog } from '../../ui/Dialog';
 import { Progress } from '../../ui/Progress';
 import { Problem, Text } from '../../ui/Text';
 import { Comparison } from './Comparison';
+import { instantWords } from './instantWords';
 
 function Contents({ preview }: { preview: Preview }): ReactNode {
-  const { date, time } = useStore(Backup).words(preview.createdAt);
+  const { date, time } = instantWords(useBoard(), preview.createdAt);
   return (
     <>
       <Text size="label">{say.made(date, time)}</Text>

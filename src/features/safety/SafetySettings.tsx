@@ -17,6 +17,7 @@ import { lockWords } from '../../i18n/en/lock';
 import { useGo } from '../../ui/navigation';
 import { LinkRow, Section } from '../../ui/rows';
 import { BackupDialog } from './BackupDialog';
+import { instantWords } from './instantWords';
 import { SnapshotRows } from './SnapshotRows';
 
 export const SafetySettings = observer(function SafetySettings(): ReactNode {
@@ -35,7 +36,7 @@ export const SafetySettings = observer(function SafetySettings(): ReactNode {
       <LinkRow
         icon={Download}
         label={say.backUp}
-        detail={last === null ? say.never : say.last(backup.words(last).date)}
+        detail={last === null ? say.never : say.last(instantWords(board, last).date)}
         onPress={() => backup.backUp()}
       />
       <LinkRow

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { useStore } from '../../board/context';
-import { Backup } from '../../board/safety/backup';
+import { useBoard, useStore } from '../../board/context';
 import type { Offer } from '../../board/safety/rescue';
 import { Snapshot } from '../../board/safety/snapshot';
 import { snapshotWords as say } from '../../i18n/en/snapshot';
@@ -8,11 +7,12 @@ import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { Text } from '../../ui/Text';
 import { Comparison } from './Comparison';
+import { instantWords } from './instantWords';
 
 /** Offers the daily snapshot to a board whose database was found empty or damaged. */
 export function SnapshotDialog({ offer: { copy, damaged, empty } }: { offer: Offer }): ReactNode {
   const snapshot = useStore(Snapshot);
-  const { date, time } = useStore(Backup).words(copy?.createdAt ?? 0);
+  const { date, time } = instantWords(useBoard(), copy?.createdAt ?? 0);
   const accept = async (): Promise<void> => (await snapshot.rescue()).accept();
   const decline = async (): Promise<void> => (await snapshot.rescue()).decline();
   const actions = copy ? (

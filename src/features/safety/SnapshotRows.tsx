@@ -1,17 +1,17 @@
 import Wrench from 'lucide-react-native/icons/wrench';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useStore } from '../../board/context';
-import { Backup } from '../../board/safety/backup';
+import { useBoard, useStore } from '../../board/context';
 import { Snapshot } from '../../board/safety/snapshot';
 import { snapshotWords as say } from '../../i18n/en/snapshot';
 import { LinkRow } from '../../ui/rows';
 import { Text } from '../../ui/Text';
+import { instantWords } from './instantWords';
 
 /** What needs repair, if anything, and the date of the daily snapshot. */
 export const SnapshotRows = observer(function SnapshotRows(): ReactNode {
   const snapshot = useStore(Snapshot);
-  const backup = useStore(Backup);
+  const board = useBoard();
   const { offer, unreadable } = snapshot;
   const takenAt = snapshot.mark?.lastBackupAt ?? null;
   if (offer) {
@@ -30,7 +30,7 @@ export const SnapshotRows = observer(function SnapshotRows(): ReactNode {
       )}
       {takenAt !== null && (
         <Text size="caption" tone="muted">
-          {say.kept(backup.words(takenAt).date)}
+          {say.kept(instantWords(board, takenAt).date)}
         </Text>
       )}
     </>
