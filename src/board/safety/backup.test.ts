@@ -142,6 +142,19 @@ test('an unavailable photo is left out, and both the backup and its preview say 
   expect((await choose(home, bytes)).preview.missingPhotos).toBe(1);
 });
 
+test('a photo that throws on reading is unavailable, and stops neither a backup nor the restore that mends it', async () => {
+  const home = await boardOf(family());
+  const [whole, before] = [await backUp(home), await contents(home)];
+  const { read } = home.fakes.photos;
+  home.fakes.photos.read = (name) => (name === 'a.jpg' ? Promise.reject(new Error('NotReadableError')) : read(name));
+  await backUp(home);
+  expect(home.backup.state).toBeNull();
+  expect(home.board.notices.notice.text).toMatch(/1 photo was unavailable/);
+  await restore(home, whole);
+  expect(home.board.records.photos.get('a').localUri).not.toBe('a.jpg');
+  expect(await contents(home)).toEqual(before);
+});
+
 test.each(['1970-01-01T12:00:00Z', '2150-01-01T12:00:00Z'])('a clock at %s can still back up', async (now) => {
   const home = await boardOf(family(), { now });
   expect((await choose(home, await backUp(home))).preview.createdAt).toBe(Date.parse(now));

@@ -53,7 +53,7 @@ export class Backup {
       const createdAt = board.clock.now();
       const records = await familyRecords(board);
       const readPhoto = async (name: string): Promise<Uint8Array | null> =>
-        (await board.capability('photos')).read(name);
+        (await board.capability('photos')).read(name).catch(() => null);
       let missing = 0;
       const files = await board.capability('files');
       const saved = await files.save(say.fileName(board.clock.today), 'application/zip', async (write) => {

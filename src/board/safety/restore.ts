@@ -52,7 +52,8 @@ export class PhotoCopies {
     const files = await Promise.all(
       photoFiles(photo).map(async (name) => ({
         wanted: await this.backup.readPhoto(name),
-        present: await this.storage.read(name),
+        // A file that cannot be read counts as a different one, so it is neither trusted nor overwritten.
+        present: await this.storage.read(name).catch(() => new Uint8Array(0)),
       })),
     );
     const clash = files.some(({ wanted, present }) => wanted && present && !sameBytes(wanted, present));
