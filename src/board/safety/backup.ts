@@ -7,8 +7,9 @@ import { writeBackup } from '../../formats/backup/write';
 import { backupWords as say } from '../../i18n/en/backup';
 import type { Board } from '../board';
 import { Bin } from './bin';
+import { lastCopy, lastReadable } from './lastCopy';
 import { Lock } from './lock';
-import { countsOf, familyRecords, type Counts } from './reading';
+import { countsOf, type Counts } from './reading';
 import { PhotoCopies, replaceRecords } from './restore';
 import { upkeepOf } from './seenTime';
 
@@ -51,7 +52,7 @@ export class Backup {
     return this.run('saving', async (step) => {
       await step(0);
       const createdAt = board.clock.now();
-      const records = await familyRecords(board);
+      const { records, lost } = await lastReadable(board, () => lastCopy(board).catch(() => null));
       const readPhoto = async (name: string): Promise<Uint8Array | null> =>
         (await board.capability('photos')).read(name).catch(() => null);
       let missing = 0;
@@ -63,7 +64,7 @@ export class Backup {
       if (saved === 'cancelled') return null;
       // The backup is safe even if full storage refuses its date.
       await board.commit<never>((writes) => writes.put('upkeep', { ...upkeepOf(board), lastBackupAt: createdAt }));
-      board.notices.say(say.saved(board.system.platform === 'web', missing));
+      board.notices.say(say.saved(board.system.platform === 'web', missing, lost));
       return null;
     });
   }

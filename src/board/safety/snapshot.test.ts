@@ -3,6 +3,7 @@ import 'fake-indexeddb/auto';
 import { deleteDB } from 'idb';
 import { closeSync, openSync, rmSync, writeSync } from 'node:fs';
 import { storedBoard } from '../../../test/arbitraries';
+import { backUp, boardOf, restore } from '../../../test/backups';
 import { seed, testBoard } from '../../../test/board';
 import { aNote, aRecord, anEvent } from '../../../test/records';
 import { runFor } from '../../../test/runFor';
@@ -10,6 +11,7 @@ import { eraseStorage, isDamage } from '../../data/storage';
 import * as indexedDb from '../../data/storage.web';
 import { DAY_MS, MINUTE_MS } from '../../domain/dates';
 import { Album } from '../slideshow/album';
+import { Backup } from './backup';
 import { RecentlyDeleted } from './recentlyDeleted';
 import { Snapshot } from './snapshot';
 
@@ -208,4 +210,16 @@ test('unreadable records are reported, stay in later snapshots, and are mended f
   home.board.notices.answer(true);
   await done(mending);
   expect([await storedBoard(home.board), home.snapshot.unreadable]).toEqual([first.before, 0]);
+});
+
+test('a backup holds an unreadable record as the snapshot last had it, and says how many it had to leave out', async () => {
+  const first = await family();
+  await seed(first.board, { notes: [aNote('Too new for the snapshot')] });
+  new Sqlite(first.file).exec(`update notes set color = 'tartan'`);
+  const { board, fakes } = await first.restart();
+  const bytes = await backUp({ backup: board.get(Backup), fakes });
+  expect(board.notices.notice.text).toMatch(/1 saved thing could not be read and was left out/);
+  const target = await boardOf({});
+  await restore(target, bytes);
+  expect(texts(target)).toEqual(['Plumber']);
 });

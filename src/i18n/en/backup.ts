@@ -25,10 +25,16 @@ export const backupWords = {
   fileName: (date: string): string => `family-board-${date}.zip`,
   working: { saving: 'Making the backup', checking: 'Checking the backup', restoring: 'Restoring the board' },
   percent: (percent: number): string => `${percent}%`,
-  saved: (downloaded: boolean, missing: number): string =>
-    `${downloaded ? 'The backup is going to your downloads.' : 'The backup is saved.'} ${
-      missing > 0 ? unavailable(missing) : 'Keep a copy on another device.'
-    }`,
+  saved: (downloaded: boolean, photos: number, records: number): string =>
+    [
+      downloaded ? 'The backup is going to your downloads.' : 'The backup is saved.',
+      photos > 0 && unavailable(photos),
+      records > 0 &&
+        `${count(records, 'saved thing')} could not be read and ${records === 1 ? 'was' : 'were'} left out.`,
+      photos + records === 0 && 'Keep a copy on another device.',
+    ]
+      .filter(Boolean)
+      .join(' '),
 
   previewTitle: 'Replace this board with the backup?',
   made: (date: string, time: string): string => `Made on ${date} at ${time}`,
