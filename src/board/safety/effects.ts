@@ -5,12 +5,12 @@ import { lockWords as say } from '../../i18n/en/lock';
 import type { Board } from '../board';
 import { Lock } from './lock';
 import { RecentlyDeleted } from './recentlyDeleted';
-import { SeenTime } from './seenTime';
+import { SeenTime, upkeepOf } from './seenTime';
 import { Snapshot } from './snapshot';
 
 const AGEING_MS = 60 * MINUTE_MS;
 
-/** Lets time pass for Recently deleted and "Forgot PIN". It rides on the clock's minutes and has no timer of its own. */
+/** Lets time pass for Recently deleted and the lock's waits. It rides on the clock's minutes and has no timer. */
 export function startSafetyEffects(board: Board): void {
   const seen = board.get(SeenTime);
   const lock = board.get(Lock);
@@ -18,7 +18,8 @@ export function startSafetyEffects(board: Board): void {
 
   async function countDown(): Promise<void> {
     const opensAt = (): number => lock.record?.opensAt ?? Infinity;
-    if (opensAt() === Infinity) return;
+    const waiting = (lock.record?.waitUntil ?? 0) > upkeepOf(board).seenMs;
+    if (opensAt() === Infinity && !waiting) return;
     const outcome = await board.data.commit((writes) => {
       if (seen.stamp(writes) >= opensAt()) writes.remove('childLock', LOCK_ID);
     });

@@ -86,6 +86,19 @@ test('wrong tries slow down, whatever is done to the app or the clock', async ()
   expect([await context.pin.enter('2580'), context.lock.record.failures]).toEqual(['right', 0]);
 });
 
+test('a wait that has been served does not start again after a restart', async () => {
+  const context = await locked();
+  for (let tries = 0; tries < 8; tries++) {
+    await pass(context.board, 5);
+    await context.pin.enter('0000');
+  }
+  await pass(context.board, 2);
+  const next = await restarted(context);
+  expect(next.pin.waitSeconds()).toBeLessThanOrEqual(181);
+  await pass(next.board, 4);
+  expect((await restarted(next)).pin.waitSeconds()).toBe(0);
+});
+
 test('"Forgot PIN" opens the lock after 24 hours that really passed, and erases nothing', async () => {
   let context = await locked();
   await seed(context.board, { notes: [aNote('Plumber')] });
