@@ -6,7 +6,7 @@ import { reaction } from 'mobx';
 import { RUNS, anyBoard, storedBoard } from '../../../test/arbitraries';
 import { backUp, boardOf, choose, reopened, restore } from '../../../test/backups';
 import { closeBoards, seed } from '../../../test/board';
-import { aNote, aRecord, anEvent } from '../../../test/records';
+import { aNote, aRecord, anEvent, anItem } from '../../../test/records';
 import { SCHEMA_VERSIONS, released, releasedBoard } from '../../../test/released';
 import * as sqlite from '../../data/storage';
 import * as indexedDb from '../../data/storage.web';
@@ -90,6 +90,45 @@ test('a restore can be taken back later, keeping what was added since, and that 
   expect(texts()).toEqual(['Old', 'Since']);
   await bin.bringBack((await bin.entries())[0]);
   expect(texts()).toEqual(['Backed up', 'Since']);
+});
+
+describe('after two restores', () => {
+  const code = (text) => aNote(text, { id: 'code' });
+  async function restoredTwice() {
+    const shared = aNote('Shared');
+    const backups = [
+      await backUp(await boardOf({ notes: [code('1111'), shared] })),
+      await backUp(await boardOf({ notes: [code('2222')], events: [anEvent({})] })),
+    ];
+    const home = await boardOf({ notes: [code('3333'), shared], listItems: [anItem('Milk')] });
+    const boards = [];
+    for (const bytes of backups) {
+      boards.push(await storedBoard(home.board));
+      await restore(home, bytes);
+    }
+    const bin = home.board.get(RecentlyDeleted);
+    return { board: home.board, bin, boards, entries: (await bin.entries()).reverse() };
+  }
+
+  test.each([[[0, 1]], [[1, 0]]])('going back in the order %j gives each board whole', async (order) => {
+    const { board, bin, boards, entries } = await restoredTwice();
+    const last = await storedBoard(board);
+    for (const index of order) {
+      await bin.bringBack(entries[index]);
+      expect(await storedBoard(board)).toEqual(boards[index]);
+    }
+    await bin.bringBack((await bin.entries()).at(-1));
+    expect(await storedBoard(board)).toEqual(last);
+  });
+
+  test('going back overrules an edit, and keeps it', async () => {
+    const { board, bin, entries } = await restoredTwice();
+    await seed(board, { notes: [code('4444')] });
+    await bin.bringBack(entries[0]);
+    expect(board.records.notes.get('code').text).toBe('3333');
+    await bin.bringBack((await bin.entries())[0]);
+    expect(board.records.notes.get('code').text).toBe('4444');
+  });
 });
 
 test('neither a restore nor going back brings a timer that ended long ago', async () => {

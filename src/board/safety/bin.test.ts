@@ -108,10 +108,54 @@ test('a change to something deleted later waits until that is back', async () =>
     .get(Bin)
     .discard({ name: 'One', table: 'events' }, (w) => w.put('events', { ...event, skippedDates: ['2027-03-17'] }));
   await discard(board, 'events', [event], 'Series');
-  expect((await bringBack(board, 1)).problem.code).toBe('overtaken');
+  expect((await bringBack(board, 1)).problem.code).toBe('blocked');
   await bringBack(board);
   await bringBack(board);
   expect(board.records.events.all).toEqual([event]);
+});
+
+test('the end of a series, with a changed occurrence in it, waits for the series', async () => {
+  const series = anEvent({ rrule: 'FREQ=WEEKLY' });
+  const moved = anEvent({ seriesId: series.id });
+  const { board } = await boardWith({ events: [series, moved] });
+  const before = await storedBoard(board);
+  await board.get(Bin).discard({ name: 'Later', table: 'events' }, (writes) => {
+    writes.put('events', { ...series, rrule: 'FREQ=WEEKLY;UNTIL=20270316' });
+    writes.remove('events', moved.id);
+  });
+  await discard(board, 'events', [series], 'Swimming');
+  await bringBack(board, 1);
+  expect([board.notices.notice.text, board.records.events.all]).toEqual([
+    expect.stringMatching(/^Bring back “Swimming” first/),
+    [],
+  ]);
+  await bringBack(board);
+  await bringBack(board);
+  expect(await storedBoard(board)).toEqual(before);
+});
+
+test('an imported event waits for its calendar', async () => {
+  const school = aRecord('calendars', { name: 'School', color: 'blue', importedAt: 0 });
+  const trip = anEvent({ calendarId: school.id });
+  const { board } = await boardWith({ calendars: [school], events: [trip] });
+  await discard(board, 'events', [trip], 'Trip');
+  await discard(board, 'calendars', [school], 'School');
+  expect((await bringBack(board, 1)).problem).toMatchObject({ code: 'blocked', by: { name: 'School' } });
+  await bringBack(board);
+  await bringBack(board);
+  expect([board.records.events.all, board.records.calendars.all]).toEqual([[trip], [school]]);
+});
+
+test('what could not come back with the rest stays in its entry', async () => {
+  const [keys, twin] = [[aKey('Oat milk', 90), aKey('Tofu', 91)], aKey('OAT MILK', 92)];
+  const { board } = await boardWith({ shortcutKeys: keys });
+  await discard(board, 'shortcutKeys', keys, 'Keys');
+  await seed(board, { shortcutKeys: [twin] });
+  await bringBack(board);
+  expect(await names(board)).toEqual(['Keys']);
+  await board.commit((writes) => writes.remove('shortcutKeys', twin.id));
+  await bringBack(board);
+  expect([keys.map(({ id }) => board.records.shortcutKeys.get(id)), await names(board)]).toEqual([keys, []]);
 });
 
 test('Undo twice, or in a second tab, does no harm', async () => {

@@ -172,3 +172,43 @@ test('any run of deletions, brought back newest first after a restart, gives eac
     }),
     RUNS,
   ));
+
+const orphans = ({ records: { events, calendars } }) =>
+  events.all.filter(
+    ({ calendarId, seriesId }) => (calendarId && !calendars.get(calendarId)) || (seriesId && !events.get(seriesId)),
+  );
+
+test('any run of deletions, brought back in any order, orphans no event and in the end loses nothing', () =>
+  fc.assert(
+    fc.asyncProperty(
+      anyBoard(),
+      anyRunOf(LISTED),
+      fc.infiniteStream(fc.nat()),
+      async (records, [names, picks], dice) => {
+        const home = await furnished({ ...records, events: [], calendars: [], importLedgers: [] }, {});
+        const { board } = home;
+        await COMMANDS['import a calendar'](home);
+        const lesson = { event: board.records.events.get('lesson'), date: '2027-03-30' };
+        await board.get(Events).edit(lesson, { title: 'Gala' }, 'one');
+        const before = await storedBoard(board);
+        for (const [index, name] of names.entries()) await run(home, name, picks[index]);
+        await removingLesson('all', '2027-03-02')(home);
+
+        const bin = board.get(RecentlyDeleted);
+        for (let untried = await bin.entries(); untried.length > 0;) {
+          const [entry] = untried.splice(dice.next().value % untried.length, 1);
+          if ((await bin.bringBack(entry)).ok) untried = await bin.entries();
+          expect(orphans(board)).toEqual([]);
+        }
+        const sorted = (event) => ({ ...event, skippedDates: [...event.skippedDates].sort() });
+        const after = await storedBoard(board);
+        expect({ ...after, events: after.events.map(sorted) }).toEqual({
+          ...before,
+          events: before.events.map(sorted),
+          // A key that the reset made, and that was then deleted, can come back as well.
+          shortcutKeys: expect.arrayContaining(before.shortcutKeys),
+        });
+      },
+    ),
+    RUNS,
+  ));

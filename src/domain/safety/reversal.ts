@@ -42,6 +42,23 @@ export function withoutChange({ table, before, after }: Change, now: AnyRecord |
   return matches(merged) ? 'overtaken' : merged;
 }
 
+/** Whether taking a change back from a record as it is now would restore all that the change took away. */
+export function isReversible(change: Change, now: AnyRecord | null): boolean {
+  const result = withoutChange(change, now);
+  if (result === 'overtaken') return false;
+  return Object.entries(change.before ?? {}).every(
+    ([name, value]) =>
+      Array.isArray(value) || [result, change.after].some((record) => same(value, (record as Values | null)?.[name])),
+  );
+}
+
+export const keyOf = ({ table, id }: Pick<Change, 'table' | 'id'>): string => `${table} ${id}`;
+
+/** Of changes in the order that they happened, each record's first: it tells what the record was before them all. */
+export const firstChanges = (changes: readonly Change[]): Change[] => [
+  ...new Map([...changes].reverse().map((change) => [keyOf(change), change])).values(),
+];
+
 /** A record that is no longer worth bringing back. */
 export const isSpent = (table: TableName, record: AnyRecord, now: number): boolean =>
   table === 'timers' && isOver(record as Timer, now);

@@ -34,6 +34,7 @@ export const binWords = {
   partly: (message: string): string => `${message} Anything changed or added again since then stays as it is now.`,
   full: (full: Full): string => `There is no room: ${most(full)}. Make room, then use Recently deleted in Settings.`,
   notUndone: 'That was not undone. This device’s storage may be full: free some space, then try again.',
+  blocked: (name: string): string => `Bring back ${quoted(name)} first. It was deleted later, and this needs it.`,
   refused: {
     gone: 'That has already been brought back, or deleted for good.',
     overtaken: 'Nothing was brought back: it has since been changed, added again or deleted with something else.',
@@ -48,7 +49,7 @@ export const binWords = {
   bringBack: 'Bring back',
   bringBackThing: (name: string): string => `Bring back ${name}`,
   goBackTitle: 'Go back to this board?',
-  goBackDetail: 'What has been added or edited since stays. What this replaces is kept here in its turn.',
+  goBackDetail: 'What you have added since stays. Whatever this replaces or removes is kept here in its turn.',
   forgetThing: (name: string): string => `Delete ${name} for good`,
   forgetTitle: (name: string): string => `Delete ${quoted(name)} for good?`,
   forgetAll: 'Delete all',
