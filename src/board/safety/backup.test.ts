@@ -14,7 +14,7 @@ import { photoFiles } from '../../domain/records/photos';
 import { FAMILY_TABLES, SCHEMA_VERSION } from '../../domain/records/tables';
 import { isOver } from '../../domain/timers';
 import { FORMAT_VERSION } from '../../formats/backup/format';
-import { Bin } from './bin';
+import { PhotoSweep } from '../slideshow/sweep';
 import { Lock } from './lock';
 import { Pin } from './pin';
 import { RecentlyDeleted } from './recentlyDeleted';
@@ -214,14 +214,21 @@ test('only a backup that was saved counts as the last one', async () => {
   expect(backup.lastBackupAt).toBe(Date.now());
 });
 
-test('while a restore stores its photos, the photo sweep is told that nothing is sure', async () => {
-  const bytes = await backUp(await boardOf(family()));
+test.each([
+  ['this tab', (board) => board.get(PhotoSweep)],
+  ['another tab', (board) => new PhotoSweep(board)],
+])('a restore keeps its photos though %s sweeps while it stores them', async (_name, sweepOf) => {
+  const source = await boardOf(family());
+  const bytes = await backUp(source);
   const target = await boardOf({});
-  const kept = () => target.board.get(Bin).kept('photos');
-  const answers = new Set();
-  target.fakes.photos.write = async () => void answers.add(await kept().catch(() => 'unsure'));
+  const sweep = sweepOf(target.board);
+  const { read } = target.fakes.photos;
+  target.fakes.photos.read = async (name) => {
+    if (!name.startsWith('thumb')) for (let round = 0; round < 2; round++) await sweep.sweep().catch(() => {});
+    return read(name);
+  };
   await restore(target, bytes);
-  expect([[...answers], await kept()]).toEqual([['unsure'], []]);
+  expect(target.disk).toEqual(source.disk);
 });
 
 const cancelHalfWay = (backup, work) =>

@@ -6,6 +6,7 @@ import { openBackup, type OpenBackup } from '../../formats/backup/read';
 import { writeBackup } from '../../formats/backup/write';
 import { backupWords as say } from '../../i18n/en/backup';
 import type { Board } from '../board';
+import { PhotoSweep } from '../slideshow/sweep';
 import { Bin } from './bin';
 import { lastCopy, lastReadable } from './lastCopy';
 import { Lock } from './lock';
@@ -98,19 +99,19 @@ export class Backup {
     await this.run('restoring', async (step) => {
       await step(0);
       const copies = new PhotoCopies(await board.capability('photos'), backup);
-      const bin = board.get(Bin);
+      const sweep = board.get(PhotoSweep);
       let restored = false;
-      bin.restoring = true;
+      sweep.restoring = true;
       try {
         const records = new Map(backup.records).set('photos', await copies.make(step));
         await step(1);
         const deed = { name: say.earlierBoard, table: 'settings', message: say.restored, wholeBoard: true } as const;
-        const outcome = await bin.undoable<never>(deed, (writes) => replaceRecords(board, records, writes));
+        const outcome = await board.get(Bin).undoable<never>(deed, (writes) => replaceRecords(board, records, writes));
         restored = outcome.ok;
         if (outcome.ok && outcome.changes.length === 0) board.notices.say(say.alreadyEqual);
       } finally {
         if (!restored) await copies.remove();
-        bin.restoring = false;
+        sweep.restoring = false;
       }
       return null;
     });

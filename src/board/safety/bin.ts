@@ -18,11 +18,6 @@ export interface Deed {
 
 /** The way in to Undo and Recently deleted. Home's stores import it, so the work is in a module that loads later. */
 export class Bin {
-  /** A restore stores photo files before their records. Meanwhile nothing may be swept away as unused. */
-  restoring = false;
-  /** The database may have lost records that the snapshot still has, and their photo files must stay. */
-  inDoubt = false;
-
   constructor(private readonly board: Board) {}
 
   /** Commits a deletion or reset: asks the child lock, keeps what went in Recently deleted, and offers Undo. */
@@ -36,15 +31,6 @@ export class Bin {
   /** The same without the child lock, for an import or "Tick everything sent". Listed only if it deleted something. */
   undoable<P = never>(deed: Deed, plan: Plan<P>): Promise<Outcome<P>> {
     return this.commit(deed, plan, false);
-  }
-
-  /** Every record of a table that Undo or Recently deleted could still bring back. Rejects if unsure. */
-  async kept<T extends TableName>(table: T): Promise<Records[T][]> {
-    const wasRestoring = this.restoring;
-    const records = await (await this.list()).kept(table);
-    if (wasRestoring || this.restoring) throw new Error('A restore is under way');
-    if (this.inDoubt) throw new Error('The snapshot may still be restored');
-    return records;
   }
 
   private async list(): Promise<RecentlyDeleted> {

@@ -21,6 +21,7 @@ import { Trips } from '../lists/trips';
 import { Notes } from '../notes/notes';
 import { Roster } from '../people/roster';
 import { Album } from '../slideshow/album';
+import { PhotoSweep } from '../slideshow/sweep';
 import { TimerControls } from '../timers/controls';
 import { RecentlyDeleted } from './recentlyDeleted';
 
@@ -146,7 +147,7 @@ test('any run of commands, undone newest first, gives each earlier board in turn
       const files = [...home.disk];
       const steps = [];
       for (const [index, name] of names.entries()) steps.unshift(...(await run(home, name, picks[index])));
-      for (let sweep = 0; sweep < 2; sweep++) await home.board.get(Album).sweep();
+      for (let sweep = 0; sweep < 2; sweep++) await home.board.get(PhotoSweep).sweep();
       for (const { before, undo } of steps) {
         await undo.run();
         expect(await storedBoard(home.board)).toEqual(before);

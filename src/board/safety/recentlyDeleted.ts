@@ -2,13 +2,14 @@ import { newId } from '../../domain/ids';
 import { nextPosition } from '../../domain/order';
 import { sameRecord } from '../../domain/records/rows';
 import type { BinEntry } from '../../domain/records/safety';
-import type { Change, Records, TableName } from '../../domain/records/tables';
-import { changesIn, overdue, partIds } from '../../domain/safety/binEntries';
+import type { Change } from '../../domain/records/tables';
+import { overdue } from '../../domain/safety/binEntries';
 import { firstCharacters, oneLine } from '../../domain/text';
 import { binWords as say } from '../../i18n/en/bin';
-import { NOT_SAVED, type Board, type Outcome, type Writes } from '../board';
+import { NOT_SAVED, type Board, type Outcome, type Plan, type Writes } from '../board';
+import { PhotoSweep, filesIn } from '../slideshow/sweep';
 import type { Deed } from './bin';
-import { entriesOf, putEntry, removeEntry } from './binRows';
+import { changesOf, entriesOf, putEntry, removeEntry } from './binRows';
 import { Lock } from './lock';
 import { storedFor } from './reading';
 import { SeenTime } from './seenTime';
@@ -70,9 +71,17 @@ export class RecentlyDeleted {
   }
 
   /** Removes entries for good, behind the child lock. */
-  async forget(entries: readonly BinEntry[]): Promise<Outcome> {
+  async forget(listed: readonly BinEntry[]): Promise<Outcome> {
     if (!(await this.board.get(Lock).allow())) return { ok: false, problem: NOT_SAVED };
-    return this.board.commit<never>((writes) => entries.forEach((entry) => removeEntry(entry, writes)));
+    const ids = new Set(listed.map(({ id }) => id));
+    const files: string[] = [];
+    return this.erase<never>(async (writes) => {
+      // An entry can have changed since it was listed.
+      for (const entry of (await this.entries()).filter(({ id }) => ids.has(id))) {
+        if (entry.tables.includes('photos')) files.push(...filesIn((await changesOf(this.board, entry)) ?? []));
+        removeEntry(entry, writes);
+      }
+    }, files);
   }
 
   /** Part of a plan: stores the time that has passed, and drops what has had its days. */
@@ -81,20 +90,13 @@ export class RecentlyDeleted {
     if (entries.length > 0) overdue(entries, this.seen.stamp(writes)).forEach((entry) => removeEntry(entry, writes));
   }
 
-  async kept<T extends TableName>(table: T): Promise<Records[T][]> {
-    const entries = (await this.entries()).filter((entry) => entry.tables.includes(table));
-    const parts = await this.board.data.readCold('binParts', { column: 'id', oneOf: entries.flatMap(partIds) });
-    const byId = new Map(parts.map((part) => [part.id, part]));
-    return entries.flatMap((entry) => {
-      const changes = changesIn(
-        entry,
-        partIds(entry).flatMap((id) => byId.get(id) ?? []),
-      );
-      if (!changes) throw new Error('An entry of Recently deleted could not be read');
-      return changes.flatMap((change) =>
-        change.table === table && change.before ? [change.before as Records[T]] : [],
-      );
-    });
+  /** Commits a plan that only deletes, which full storage still takes, and then frees its photos' files. */
+  private async erase<P>(plan: Plan<P>, files: readonly string[]): Promise<Outcome<P>> {
+    const outcome = await this.board.commit(plan);
+    const sweep = this.board.get(PhotoSweep);
+    // Whatever has to stay for now is swept later.
+    if (outcome.ok) await sweep.release(files).catch(() => {});
+    return outcome;
   }
 
   /** `writes.changes()` cannot know what a cold record was, or whether it changes at all. */

@@ -23,6 +23,8 @@ const sameBytes = (a: Uint8Array, b: Uint8Array): boolean =>
 /** Stores a backup's photo files beside the board's own, which stay as they are for Undo. */
 export class PhotoCopies {
   private readonly written: string[] = [];
+  /** For each file that the restored board needs: its name in the backup. */
+  private readonly sources = new Map<string, string>();
 
   constructor(
     private readonly storage: Photos,
@@ -40,6 +42,12 @@ export class PhotoCopies {
       names.set(photo.localUri, localUri);
       placed.push({ ...photo, localUri });
     }
+    // The sweep of another tab knows nothing of this restore.
+    const present = new Set(await this.storage.list());
+    for (const [name, source] of this.sources) {
+      const bytes = present.has(name) ? null : await this.backup.readPhoto(source);
+      if (bytes) await this.storage.write(name, bytes);
+    }
     return placed;
   }
 
@@ -51,6 +59,7 @@ export class PhotoCopies {
   private async place(photo: Photo): Promise<string> {
     const files = await Promise.all(
       photoFiles(photo).map(async (name) => ({
+        source: name,
         wanted: await this.backup.readPhoto(name),
         // A file that cannot be read counts as a different one, so it is neither trusted nor overwritten.
         present: await this.storage.read(name).catch(() => new Uint8Array(0)),
@@ -59,7 +68,8 @@ export class PhotoCopies {
     const clash = files.some(({ wanted, present }) => wanted && present && !sameBytes(wanted, present));
     const localUri = clash ? photo.localUri.replace(/^\w+/, newId()) : photo.localUri;
     for (const [index, name] of photoFiles({ ...photo, localUri }).entries()) {
-      const { wanted, present } = files[index] ?? {};
+      const { source = name, wanted, present } = files[index] ?? {};
+      this.sources.set(name, source);
       if (!wanted || (present && !clash)) continue;
       this.written.push(name);
       await this.storage.write(name, wanted);

@@ -10,7 +10,7 @@ import { runFor } from '../../../test/runFor';
 import { eraseStorage, isDamage } from '../../data/storage';
 import * as indexedDb from '../../data/storage.web';
 import { DAY_MS, MINUTE_MS } from '../../domain/dates';
-import { Album } from '../slideshow/album';
+import { PhotoSweep } from '../slideshow/sweep';
 import { Backup } from './backup';
 import { RecentlyDeleted } from './recentlyDeleted';
 import { Snapshot } from './snapshot';
@@ -108,7 +108,7 @@ test('a lost database is offered its snapshot, which outlasts days, restarts and
   await seed(home.board, { notes: [aNote('Meanwhile')] });
   home = await home.restart();
   await home.pass(DAY_MS);
-  for (let sweep = 0; sweep < 2; sweep++) await expect(home.board.get(Album).sweep()).rejects.toThrow();
+  for (let sweep = 0; sweep < 2; sweep++) await expect(home.board.get(PhotoSweep).sweep()).rejects.toThrow();
   expect([home.kept.length, home.fakes.photos.state.files.size]).toEqual([1, 1]);
 
   await done(Promise.all([home.rescue.accept(), home.rescue.accept()]));
@@ -138,7 +138,7 @@ test('a snapshot that is declined is not offered again, and waits in Recently de
   await done(home.rescue.decline());
   home = await home.restart();
   expect([texts(home), home.snapshot.offer]).toEqual([[], null]);
-  for (let sweep = 0; sweep < 2; sweep++) await home.board.get(Album).sweep();
+  for (let sweep = 0; sweep < 2; sweep++) await home.board.get(PhotoSweep).sweep();
   const bin = home.board.get(RecentlyDeleted);
   await bin.bringBack((await bin.entries())[0]);
   expect([await storedBoard(home.board), home.fakes.photos.state.files.size]).toEqual([first.before, 1]);

@@ -5,8 +5,8 @@ import { MIRRORED_TABLES, TABLES, type TableName } from '../../domain/records/ta
 import { SNAPSHOT_MARK } from '../../domain/safety/snapshotMark';
 import { wallClockAt } from '../../domain/zones';
 import type { Board } from '../board';
+import { PhotoSweep } from '../slideshow/sweep';
 import { Tabs } from '../tabs';
-import { Bin } from './bin';
 import type { Offer, Rescue } from './rescue';
 
 /** A start is left in peace for this long, unless the day ends or the app is left. */
@@ -81,7 +81,7 @@ export class Snapshot {
 
   /** Looks for damage, and for a snapshot that has outlived its database. */
   review(): Promise<void> {
-    this.board.get(Bin).inDoubt = true;
+    this.board.get(PhotoSweep).inDoubt = true;
     return this.quietly(() => this.examine());
   }
 
@@ -126,7 +126,7 @@ export class Snapshot {
     this.asking = offer !== null;
     this.unreadable = unreadable;
     this.takenOn = null;
-    this.board.get(Bin).inDoubt = offer !== null;
+    this.board.get(PhotoSweep).inDoubt = offer !== null;
   }
 
   /** Nobody asked for this work, so a failure shows no message. Settings shows the date of the last snapshot. */

@@ -2,7 +2,7 @@ import { action, makeObservable, observableRef } from 'mobx';
 import type { PickedPhoto } from '../../device/photos/types';
 import { newId } from '../../domain/ids';
 import { moved, nextPosition } from '../../domain/order';
-import { MOST_PHOTOS, photoFiles, type Photo } from '../../domain/records/photos';
+import { MOST_PHOTOS, type Photo } from '../../domain/records/photos';
 import { words } from '../../i18n/en/common';
 import { photoWords as say } from '../../i18n/en/photos';
 import type { Board, Outcome } from '../board';
@@ -11,7 +11,6 @@ import { Bin } from '../safety/bin';
 export class Album {
   /** `picking` lasts until the picker answers, which on a tablet includes shrinking every pick. */
   progress: { done: number; total: number } | 'picking' | null = null;
-  private strays = new Set<string>();
 
   constructor(private readonly board: Board) {
     makeObservable<Album, 'report'>(this, { progress: observableRef, report: action });
@@ -43,18 +42,6 @@ export class Album {
     return this.board
       .get(Bin)
       .discard<never>(deed, (writes) => photos.forEach(({ id }) => writes.remove('photos', id)));
-  }
-
-  /** Deletes files that nothing refers to, on their second sighting: a file is written before its record. */
-  async sweep(): Promise<void> {
-    const { board } = this;
-    const photos = await board.capability('photos');
-    const names = await photos.list();
-    if (names.length === 0 || board.data.unreadable() > 0) return;
-    const used = new Set([...(await board.get(Bin).kept('photos')), ...board.records.photos.all].flatMap(photoFiles));
-    const strays = names.filter((name) => !used.has(name));
-    for (const name of strays) if (this.strays.has(name)) await photos.remove(name);
-    this.strays = new Set(strays);
   }
 
   private get room(): number {

@@ -3,6 +3,7 @@ import { control, openApp, press, screen, tap, wait } from '../../../test/app';
 import { Image, StyleSheet } from 'react-native';
 import { Album } from '../../board/slideshow/album';
 import { Show } from '../../board/slideshow/show';
+import { PhotoSweep } from '../../board/slideshow/sweep';
 
 const show = () => screen.queryByLabelText('Slide show');
 
@@ -57,8 +58,8 @@ test('a file that is no picture is named, a lost one is unavailable, and only st
   await wait(100);
   await press('Choose family photos');
   expect(screen.getByText('Unavailable')).toBeOnTheScreen();
-  await board.get(Album).sweep();
-  await board.get(Album).sweep();
+  await board.get(PhotoSweep).sweep();
+  await board.get(PhotoSweep).sweep();
   expect([...state.files.keys()]).toEqual([binned.localUri]);
 });
 
