@@ -49,6 +49,17 @@ test('on plain http a timer rings in one tab: the one touched last, or the next 
   await expect.poll(async () => (await ringing()).sort()).toEqual([false, true]);
 });
 
+/** Chromium remembers how much room it last found, until a write needs more than that. */
+async function noticeQuota(page, numbers) {
+  await page.evaluate(async (length) => {
+    const opening = indexedDB.open('board');
+    await new Promise((opened) => (opening.onsuccess = opened));
+    const transaction = opening.result.transaction('notes', 'readwrite');
+    transaction.objectStore('notes').put({ id: 'ballast', text: Array.from({ length }, Math.random) });
+    await new Promise((refused) => (transaction.onabort = refused));
+  }, numbers);
+}
+
 test('full storage says so, keeps what was typed, and takes it once there is room', async ({ page, open, site }) => {
   const field = page.getByRole('textbox', { name: 'Add item' });
   const browser = await page.context().newCDPSession(page);
@@ -56,14 +67,7 @@ test('full storage says so, keeps what was typed, and takes it once there is roo
   await browser.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1_000_000 });
   await open();
   await browser.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1 });
-  // Chromium remembers how much room it last found, until a write needs more than that.
-  await page.evaluate(async () => {
-    const opening = indexedDB.open('board');
-    await new Promise((opened) => (opening.onsuccess = opened));
-    const transaction = opening.result.transaction('notes', 'readwrite');
-    transaction.objectStore('notes').put({ id: 'ballast', text: Array.from({ length: 300_000 }, Math.random) });
-    await new Promise((refused) => (transaction.onabort = refused));
-  });
+  await noticeQuota(page, 300_000);
   await row(page, 'Shopping').click();
   await field.fill('Saffron');
   await field.press('Enter');
@@ -76,6 +80,57 @@ test('full storage says so, keeps what was typed, and takes it once there is roo
   await expect(page.getByRole('checkbox', { name: /^Saffron/ })).toBeVisible();
   await page.reload();
   await expect(page.getByText(/Saffron/)).toBeVisible();
+});
+
+test('over quota, photos can be deleted for good from both screens, and that makes room', async ({
+  page,
+  open,
+  site,
+}) => {
+  const files = () =>
+    page.evaluate(async () => {
+      const opening = indexedDB.open('photos');
+      await new Promise((opened) => (opening.onsuccess = opened));
+      const counting = opening.result.transaction('files').objectStore('files').count();
+      await new Promise((counted) => (counting.onsuccess = counted));
+      opening.result.close();
+      return counting.result;
+    });
+  const browser = await page.context().newCDPSession(page);
+  const { origin } = new URL(site);
+  await browser.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 10_000_000 });
+  await open();
+  await seed(page, { photos: await storePhotos(page, 3) });
+  await row(page, 'Settings').click();
+  await expect(row(page, 'Back up now')).toBeVisible();
+  await row(page, 'Photos').click();
+  await page.getByRole('checkbox').first().click();
+  await button(page, 'Delete photos').click();
+  await expect(button(page, 'Undo')).toBeVisible();
+  const { usage } = await browser.send('Storage.getUsageAndQuota', { origin });
+  await browser.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: usage - 100_000 });
+  await noticeQuota(page, 1_500_000);
+  const each = (await files()) / 3;
+
+  await page.getByRole('checkbox').first().click();
+  await button(page, 'Delete photos').click();
+  await button(page, 'Delete for good').click();
+  await expect.poll(files).toBe(2 * each);
+  await browser.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1 });
+  await noticeQuota(page, 1_500_000);
+  await button(page, 'Back').click();
+  await row(page, 'Recently deleted').click();
+  await button(page, 'Delete all').click();
+  await button(page, 'Delete for good').click();
+  await expect(page.getByText('Nothing has been deleted lately')).toBeVisible();
+  await expect.poll(files).toBe(each);
+
+  await browser.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: usage - 100_000 });
+  await goHome(page);
+  await row(page, 'Shopping').click();
+  await page.getByRole('textbox', { name: 'Add item' }).fill('Saffron');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('checkbox', { name: /^Saffron/ })).toBeVisible();
 });
 
 test('storage that will not open says so, and the board starts by itself once it does', async ({ page, site }) => {

@@ -4,7 +4,7 @@ import type { Row } from '../domain/records/rows';
 import { followLead } from './lead.web';
 import { NewerDataError, StaleDataError, type OpenStorage, type RowWrite, type Where } from './storage.types';
 
-/** Holds the count of batches ever stored. A tab may write only on top of the count that it has read. */
+/** Counts the stored batches. A tab may write only on top of the count that it has read. */
 const META = '_meta';
 const REVISION = 'revision';
 
@@ -57,12 +57,13 @@ export const openStorage: OpenStorage = async (name) => {
     return where ? rows.filter((row) => wanted.has(row[where.column])) : rows;
   }
 
-  async function write(writes: readonly RowWrite[]): Promise<void> {
+  async function transact(writes: readonly RowWrite[], raise: boolean): Promise<void> {
     const stores = [META, ...new Set(writes.map((entry) => entry.table))];
     const transaction = (await database()).transaction(stores, 'readwrite', { durability: 'strict' });
     const meta = transaction.objectStore(META);
     if (((await meta.get(REVISION)) ?? 0) !== revision) throw new StaleDataError();
-    const requests: Promise<unknown>[] = [transaction.done, meta.put(revision + 1, REVISION)];
+    const requests: Promise<unknown>[] = [transaction.done];
+    if (raise) requests.push(meta.put(revision + 1, REVISION));
     try {
       for (const entry of writes) {
         const store = transaction.objectStore(entry.table);
@@ -74,10 +75,18 @@ export const openStorage: OpenStorage = async (name) => {
       requests.unshift(Promise.reject(error));
     }
     await Promise.all(requests);
-    revision++;
+    if (raise) revision++;
+  }
+
+  async function write(writes: readonly RowWrite[]): Promise<void> {
+    await transact(writes, true).catch((error: unknown) => {
+      if (writes.some((entry) => 'put' in entry)) throw error;
+      // Over quota, a browser takes only a transaction that puts nothing, and that is the way to make room.
+      return transact(writes, false);
+    });
     try {
       // Storage events reach other tabs in every supported browser; BroadcastChannel needs Safari 15.4.
-      localStorage.setItem(signal, String(revision));
+      localStorage.setItem(signal, String(Math.random()));
     } catch {
       // Other tabs then catch up at their next write.
     }

@@ -1,5 +1,7 @@
+import Sqlite from 'better-sqlite3';
 import 'fake-indexeddb/auto';
 import fc from 'fast-check';
+import { when } from 'mobx';
 import { RUNS, anyBoard, storedBoard } from '../../../test/arbitraries';
 import { closeBoards, seed, testBoard } from '../../../test/board';
 import { aNote, aRecord, anEvent, anItem } from '../../../test/records';
@@ -68,6 +70,23 @@ test('a deletion and its entry are stored together or not at all', async () => {
   expect(batches).toEqual([expect.arrayContaining(['notes', 'binEntries', 'binParts'])]);
   expect(outcome.changes).toEqual([{ table: 'notes', id: note.id, before: note, after: null }]);
   expect(board.notices.notice.text).toBe('Deleted “Plumber”');
+});
+
+test.each([
+  [true, 0],
+  [false, 1],
+])('a deletion that storage cannot keep asks to delete for good, and the answer %p leaves %i', async (answer, left) => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const photo = aRecord('photos', { localUri: 'a.jpg', position: 0, addedAt: 0 });
+  const { board, fakes, file } = await boardWith({ photos: [photo] });
+  const files = fakes.photos.state.files.set('a.jpg', Uint8Array.of(1));
+  new Sqlite(file).exec(`create trigger full before insert on binParts begin select raise(abort, 'disk full'); end`);
+  when(
+    () => board.notices.question?.title === 'Delete “A photo” for good?',
+    () => board.notices.answer(answer),
+  );
+  const { ok } = await discard(board, 'photos', [photo], 'A photo');
+  expect([ok, (await storedBoard(board)).photos.length, files.size]).toEqual([answer, left, left]);
 });
 
 test('a refused or empty plan leaves no entry and offers nothing', async () => {

@@ -37,15 +37,16 @@ export class Bin {
     return this.board.get((await import('./recentlyDeleted')).RecentlyDeleted);
   }
 
-  private async commit<P>(deed: Deed, plan: Plan<P>, alwaysListed: boolean): Promise<Outcome<P>> {
+  private async commit<P>(deed: Deed, plan: Plan<P>, deleting: boolean): Promise<Outcome<P>> {
     let receipt = null as Receipt | null;
     const outcome = await this.board.commit<P>(async (writes) => {
       const problem = await plan(writes);
-      if (problem === undefined || problem === null)
-        receipt = await (await this.list()).file(deed, writes, alwaysListed);
+      const refused = problem !== undefined && problem !== null;
+      receipt = refused ? null : await (await this.list()).file(deed, writes, deleting);
       return problem;
     });
-    if (!outcome.ok || !receipt) return outcome;
+    if (!receipt) return outcome;
+    if (!outcome.ok) return deleting ? (await this.list()).insteadForGood(deed, plan, receipt.changes) : outcome;
     receipt.announce();
     return { ok: true, changes: receipt.changes };
   }

@@ -84,6 +84,20 @@ export class RecentlyDeleted {
     }, files);
   }
 
+  /** For a deletion that storage has refused. Without an entry it needs no room, and makes some. */
+  async insteadForGood<P>(deed: Deed, plan: Plan<P>, changes: readonly Change[]): Promise<Outcome<P>> {
+    const { notices } = this.board;
+    const refused = { ok: false, problem: NOT_SAVED } as const;
+    if (changes.length === 0 || changes.some(({ after }) => after)) return refused;
+    const name = oneLine(deed.name);
+    notices.dismiss();
+    const question = { title: say.forgetTitle(name), detail: say.notKept, confirm: say.forget, danger: true };
+    if (!(await notices.confirm(question))) return refused;
+    const outcome = await this.erase(plan, filesIn(changes));
+    if (outcome.ok) notices.say(deed.message ?? say.deleted(name));
+    return outcome;
+  }
+
   /** Part of a plan: stores the time that has passed, and drops what has had its days. */
   async age(writes: Writes): Promise<void> {
     const entries = await this.entries();

@@ -55,5 +55,7 @@ export const binWords = {
   forgetAll: 'Delete all',
   forgetAllTitle: (things: number): string => `Delete ${count(things, 'thing')} for good?`,
   forgetDetail: 'This cannot be undone.',
+  notKept:
+    'It could not be kept in Recently deleted, as this device’s storage may be full. Deleting it for good makes room, and cannot be undone.',
   forget: 'Delete for good',
 };
