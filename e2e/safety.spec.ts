@@ -114,6 +114,24 @@ test('the child lock guards deleting and Settings, but not timers', async ({ pag
   await expect(button(page, 'Undo')).toBeVisible();
 });
 
+test('when the lock shuts on a page opened from an editor, the editor keeps its draft', async ({ page, open }) => {
+  const title = page.getByRole('textbox', { name: 'Title' });
+  await open();
+  await row(page, 'Settings').click();
+  await lock(page);
+  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await button(page, 'Add event').first().click();
+  await title.fill('Dentist');
+  await row(page, 'More options').click();
+  await button(page, 'Add people').click();
+  await expect(button(page, 'Add person')).toBeVisible();
+  await page.clock.fastForward('02:05');
+  await expect(page.getByText('Enter the PIN')).toBeVisible();
+  await button(dialog(page), 'Cancel').click();
+  await expect(title).toHaveValue('Dentist');
+  await expect(button(page, 'Add person')).toBeHidden();
+});
+
 test('"Wipe the screen" ignores touches for 20 seconds', async ({ page, open }) => {
   await open();
   await row(page, 'Settings').click();

@@ -11,6 +11,11 @@ export interface Place {
   readonly params: object;
 }
 
+interface Step {
+  readonly route: RouteName;
+  readonly draftsUnder: number;
+}
+
 /** The mounted navigator. */
 export interface Stack {
   /** False when that page is open already. */
@@ -26,11 +31,11 @@ export class Router implements Go {
   /** Where the family went from Home; null while they are there. */
   entry: Place | null = null;
   stack: Stack | null = null;
-  /** For each page opened over another: how many unsaved forms lie under it. Going back loses none of those. */
-  private draftsUnder: number[] = [];
+  /** The open places, from the bottom, with how many unsaved forms lie under each. Going back loses none of those. */
+  private trail: readonly Step[] = [];
 
   constructor(private readonly board: Board) {
-    makeObservable<Router, 'enter'>(this, { entry: observableRef, enter: action });
+    makeObservable<Router, 'enter' | 'follow'>(this, { entry: observableRef, enter: action, follow: action });
     const { presence } = board;
     board.onClose(
       reaction(
@@ -43,10 +48,10 @@ export class Router implements Go {
   readonly to = <R extends RouteName>(route: R, params?: Routes[R]): void =>
     void this.open({ route, params: params ?? {} });
 
-  readonly back = (): void => this.leaving(this.done, this.draftsUnder.at(-1));
+  readonly back = (): void => this.leaving(this.done, this.trail.at(-1)?.draftsUnder);
 
   readonly done = (): void => {
-    this.draftsUnder.pop();
+    this.follow(this.trail.slice(0, -1));
     if (!this.stack?.pop()) this.enter(null);
   };
 
@@ -72,9 +77,11 @@ export class Router implements Go {
   }
 
   private show(place: Place): void {
-    const { drafts } = this.board.presence;
+    const { route } = place;
+    const draftsUnder = this.board.presence.drafts;
     if (!this.entry || !this.stack) this.enter(place);
-    else if (this.stack.open(place)) this.draftsUnder = isTab(place.route) ? [] : [...this.draftsUnder, drafts];
+    else if (this.stack.open(place))
+      this.follow(isTab(route) ? [{ route, draftsUnder: 0 }] : [...this.trail, { route, draftsUnder }]);
   }
 
   private leaving(leave: () => void, staying = 0): void {
@@ -92,6 +99,14 @@ export class Router implements Go {
 
   private enter(place: Place | null): void {
     this.entry = place;
-    this.draftsUnder = [];
+    this.follow(place ? [{ route: place.route, draftsUnder: 0 }] : []);
+  }
+
+  /** Also tells the child lock how to leave the guarded places for whatever lies under them. */
+  private follow(trail: readonly Step[]): void {
+    this.trail = trail;
+    const first = trail.findIndex(({ route }) => GUARDED.has(route));
+    const leave = (): void => (first === 0 ? this.enter(null) : trail.slice(first).forEach(this.done));
+    this.board.get(Lock).leavePage = first < 0 ? null : () => this.leaving(leave, trail[first]?.draftsUnder);
   }
 }

@@ -45,14 +45,16 @@ export const TABS: readonly TabName[] = [
 
 export const isTab = (route: RouteName): route is TabName => (TABS as readonly string[]).includes(route);
 
-/** Settings, and its pages that can also be reached from elsewhere. The child lock guards these. */
+/** The child lock guards Settings, and those of its pages that can be reached from elsewhere or can do most harm. */
 export const GUARDED: ReadonlySet<RouteName> = new Set([
   'Settings',
   'Import',
   'Calendars',
   'People',
   'Photos',
+  'ShortcutEditor',
   'Aisles',
   'ChoreSetup',
+  'RecentlyDeleted',
   'ChildLock',
 ]);

@@ -47,6 +47,11 @@ export class Presence {
     this.lastTouch = this.board.system.monotonic();
   }
 
+  /** How long nobody has touched the board, or waited for a long job. */
+  quietMs(): number {
+    return this.holds > 0 ? 0 : this.board.system.monotonic() - this.lastTouch;
+  }
+
   /** Starts the slide show now. */
   rest(): void {
     this.board.notices.answer(false);

@@ -164,6 +164,17 @@ test('the PIN and Recently deleted belong to the device', async () => {
   expect(source.board.get(Lock).record).toBeDefined();
 });
 
+test('going back to a whole board needs the PIN', async () => {
+  const home = await boardOf({ notes: [aNote('Old')] });
+  await restore(home, await backUp(await boardOf({})));
+  await home.board.get(Pin).choose('2580');
+  const { board } = await home.restart();
+  const bin = board.get(RecentlyDeleted);
+  const going = bin.bringBack((await bin.entries())[0]);
+  board.get(Lock).answer(false);
+  expect([(await going).ok, board.records.notes.all]).toEqual([false, []]);
+});
+
 test('restoring onto the same board copies no photo twice, and mends a missing one', async () => {
   const home = await boardOf(family());
   const bytes = await backUp(home);

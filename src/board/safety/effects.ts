@@ -4,6 +4,7 @@ import { LOCK_ID } from '../../domain/records/safety';
 import { lockWords as say } from '../../i18n/en/lock';
 import type { Board } from '../board';
 import { Lock } from './lock';
+import { guardPages } from './pageGuard';
 import { RecentlyDeleted } from './recentlyDeleted';
 import { SeenTime, upkeepOf } from './seenTime';
 import { Snapshot } from './snapshot';
@@ -46,5 +47,6 @@ export function startSafetyEffects(board: Board): void {
     busy = false;
   }
   board.onClose(reaction(() => board.clock.minute, tick));
+  guardPages(board);
   board.get(Snapshot).start();
 }

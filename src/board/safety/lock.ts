@@ -9,11 +9,13 @@ export const OPEN_MINUTES = 2;
 export class Lock {
   /** The PIN dialog shows while this is true. */
   asking = false;
+  /** Set while a guarded page is open. */
+  leavePage: (() => void) | null = null;
   private waiting: ((allowed: boolean) => void) | null = null;
   private openedAt: { monotonic: number; now: number } | null = null;
 
   constructor(private readonly board: Board) {
-    makeObservable(this, { asking: observableRef, ask: action, answer: action });
+    makeObservable(this, { asking: observableRef, leavePage: observableRef, ask: action, answer: action });
     board.onClose(
       reaction(
         () => board.presence.idle,
@@ -35,7 +37,7 @@ export class Lock {
 
   /** Asks for the PIN if the child lock is on and shut. False if it was not given. */
   async allow(): Promise<boolean> {
-    return !this.record || this.isOpen() || this.ask();
+    return !this.record || this.state() === 'open' || this.ask();
   }
 
   /** Asks for the PIN even if it was just given. Only the latest asker gets through, so a double tap acts once. */
@@ -58,13 +60,12 @@ export class Lock {
     this.answer(false);
   }
 
-  /** Either clock can shut it: one stands still while the tablet sleeps, and the other can be set back. */
-  private isOpen(): boolean {
+  /** Either clock can make it lapse: one stands still while the tablet sleeps, and the other can be set back. */
+  state(): 'open' | 'lapsed' | 'shut' {
     const { openedAt } = this;
     const { system } = this.board;
-    return (
-      openedAt !== null &&
-      Math.max(system.monotonic() - openedAt.monotonic, system.now() - openedAt.now) < OPEN_MINUTES * MINUTE_MS
-    );
+    if (!openedAt) return 'shut';
+    const age = Math.max(system.monotonic() - openedAt.monotonic, system.now() - openedAt.now);
+    return age < OPEN_MINUTES * MINUTE_MS ? 'open' : 'lapsed';
   }
 }

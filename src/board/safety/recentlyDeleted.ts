@@ -58,6 +58,7 @@ export class RecentlyDeleted {
   /** Going back to a whole board takes away what came after it, so that is kept in its turn. */
   async bringBack(entry: BinEntry): Promise<Outcome<Refusal>> {
     const { board } = this;
+    if (entry.wholeBoard && !(await board.get(Lock).allow())) return { ok: false, problem: NOT_SAVED };
     const reverse = async (writes: Writes): Promise<Left> => {
       if (!entry.wholeBoard) return takeBackEntry(board, entry, writes);
       const left = await goBackTo(board, entry, writes);

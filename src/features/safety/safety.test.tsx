@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { rmSync } from 'node:fs';
-import { control, maybe, openApp, press, screen, tap, wait } from '../../../test/app';
+import { control, maybe, openApp, press, screen, tap, type, wait } from '../../../test/app';
 import { seed } from '../../../test/board';
 import { aNote } from '../../../test/records';
 import { Notes } from '../../board/notes/notes';
@@ -78,6 +78,59 @@ test('the PIN is chosen twice, and then guards Settings', async () => {
   await wait(16_000);
   await enter('2580');
   expect(control('button', starting('Back up now'))).toBeTruthy();
+});
+
+describe('with the lock on', () => {
+  const asks = () => screen.queryByText('Enter the PIN') !== null;
+  async function locked() {
+    const app = await openApp({ settings: { idleMinutes: 30 } });
+    await act(() => app.board.get(Pin).choose('2580'));
+    return app.restart();
+  }
+
+  test('"Edit keys" needs the PIN', async () => {
+    await locked();
+    await press(starting('Shopping'));
+    await wait(100);
+    await press('Edit keys');
+    expect(asks()).toBe(true);
+  });
+
+  test('Settings stays open to a parent at work, asks again after a pause, and closes when left alone', async () => {
+    const { board } = await locked();
+    await press('Settings');
+    await enter('2580');
+    for (let touch = 0; touch < 10; touch++) {
+      board.presence.touch();
+      await wait(20_000);
+    }
+    expect(asks()).toBe(false);
+    await wait(15_000);
+    expect([asks(), maybe('button', starting('Back up now'))]).toEqual([true, null]);
+    await enter('2580');
+    await press(starting('Recently deleted'));
+    await wait(125_000);
+    expect([asks(), maybe('tab', 'Home')]).toEqual([false, null]);
+    expect(control('button', starting('Calendar'))).toBeTruthy();
+  });
+
+  test('a draft outlasts the question, and "Keep editing" does not get round it', async () => {
+    await locked();
+    await press('Settings');
+    await enter('2580');
+    await press(starting('People'));
+    await press('Add person');
+    await type('Name', 'Maya');
+    await wait(150_000);
+    await press('Cancel');
+    await press('Keep editing');
+    await enter('2580');
+    expect(screen.getByDisplayValue('Maya')).toBeTruthy();
+    await wait(125_000);
+    await press('Cancel');
+    await press('Discard');
+    expect([asks(), maybe('tab', 'Home')]).toEqual([false, null]);
+  });
 });
 
 test('"Forgot PIN" counts down on Home until the PIN is entered', async () => {

@@ -11,7 +11,7 @@ export const lockWords = {
   open: 'Open to everyone',
   openThings: ['Adding and ticking', 'Timers', 'Undo'],
   howLong: (minutes: number): string =>
-    `The PIN opens the lock for ${count(minutes, 'minute')}, or until the slide show starts.`,
+    `The PIN opens the lock for ${count(minutes, 'minute')}, or until the slide show starts. Settings asks again once you pause.`,
   ifForgotten: 'If you forget it, “Forgot PIN” turns the lock off after 24 hours. Nothing is erased.',
   change: 'Change PIN',
   lockNow: 'Lock now',
