@@ -79,8 +79,8 @@ export const openStorage: OpenStorage = async (name) => {
   }
 
   async function write(writes: readonly RowWrite[]): Promise<void> {
-    await transact(writes, true).catch((error: unknown) => {
-      if (writes.some((entry) => 'put' in entry)) throw error;
+    await transact(writes, true).catch((error: Error) => {
+      if (error.name !== 'QuotaExceededError' || writes.some((entry) => 'put' in entry)) throw error;
       // Over quota, a browser takes only a transaction that puts nothing, and that is the way to make room.
       return transact(writes, false);
     });
