@@ -1,4 +1,4 @@
-import type { Records, TableName } from '../../domain/records/tables';
+import type { TableName } from '../../domain/records/tables';
 import { NOT_SAVED, type Board, type Outcome, type Plan } from '../board';
 import { Lock } from './lock';
 import type { Receipt, RecentlyDeleted } from './recentlyDeleted';
