@@ -114,6 +114,24 @@ test('the child lock guards deleting and Settings, but not timers', async ({ pag
   await expect(button(page, 'Undo')).toBeVisible();
 });
 
+test('a wait after wrong PINs is over for good once the board has slept a whole day', async ({ page, open }) => {
+  await open();
+  await row(page, 'Settings').click();
+  await lock(page);
+  await page.reload();
+  await row(page, 'Settings').click();
+  await enter(page, '1111'.repeat(4));
+  await expect(page.getByText('Too many tries')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await page.clock.fastForward('24:00:00');
+  await button(page, 'Wake the board').click();
+  await homeShows(page);
+  await page.reload();
+  await row(page, 'Settings').click();
+  await expect(page.getByText('Enter the PIN')).toBeVisible();
+  expect(await page.getByText('Too many tries').count()).toBe(0);
+});
+
 test('when the lock shuts on a page opened from an editor, the editor keeps its draft', async ({ page, open }) => {
   const title = page.getByRole('textbox', { name: 'Title' });
   await open();

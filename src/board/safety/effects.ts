@@ -46,7 +46,7 @@ export function startSafetyEffects(board: Board): void {
     }
     busy = false;
   }
-  board.onClose(reaction(() => board.clock.minute, tick));
+  board.onClose(reaction(() => [board.clock.today, board.clock.minute], tick));
   guardPages(board);
   board.get(Snapshot).start();
 }

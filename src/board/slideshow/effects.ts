@@ -21,7 +21,7 @@ function keepSweeping(board: Board): void {
       .catch(() => false);
     if (again) dueAt = system.monotonic() + SOON_MS;
   }
-  board.onClose(reaction(() => board.clock.minute, sweep));
+  board.onClose(reaction(() => [board.clock.today, board.clock.minute], sweep));
 }
 
 export function startSlideshowEffects(board: Board): void {
