@@ -19,13 +19,16 @@ async function buyEverything(board) {
 }
 
 describe('numbers', () => {
-  test.each(['Shopping list', 'Shopping List'])('are quantities in a list that a person headed “%s”', async (title) => {
-    const board = await pasted(`${title}\n• 2 milk\n• eggs x6`);
-    expect(shown(board)).toEqual(['milk ×2', 'eggs ×6']);
-    await buyEverything(board);
-    await board.get(Lists).add('shopping', '2 milk');
-    expect(shown(board)).toEqual(['milk ×2']);
-  });
+  test.each(['Shopping list\n- 2 milk\n- eggs x6', 'Shopping List\n• 2 milk\n• eggs x6'])(
+    'are quantities in %j, which a person wrote',
+    async (text) => {
+      const board = await pasted(text);
+      expect(shown(board)).toEqual(['milk ×2', 'eggs ×6']);
+      await buyEverything(board);
+      await board.get(Lists).add('shopping', '2 milk');
+      expect(shown(board)).toEqual(['milk ×2']);
+    },
+  );
 
   test('become part of a name by the pencil, and not by a to-do', async () => {
     const board = await pasted('3 Horses');

@@ -9,7 +9,7 @@ const alone = (line: string): string => (/^-?\d/.test(line) ? line : withoutBull
 
 /**
  * The things named in typed or pasted text. Among several lines, one that ends in a colon is a heading, and so is one
- * of `titles`, which marks the text as laid out like the board's own.
+ * of `titles`. Spelt exactly, that marks the text as the board's own.
  */
 export function linesIn(typed: string, titles: readonly string[]): Line[] | ListProblem {
   const raw = linesOf(typed, LIST_LIMITS.lines + 1);
@@ -19,7 +19,7 @@ export function linesIn(typed: string, titles: readonly string[]): Line[] | List
   if (filled.length <= 1) return filled.map(alone);
   const titleKeys = titles.map(matchKey);
   const isTitle = (line: string): boolean => titleKeys.includes(withoutNumber(matchKey(line)));
-  const own = lines.some(isTitle);
+  const own = lines.some((line) => titles.includes(withoutNumber(line)));
   return lines.flatMap((line, index): Line | [] => {
     // An aisle's name may itself begin with a number or a bullet.
     if (own && line.endsWith(':') && (lines[index - 1] === '' || /^\d/.test(line))) return [];
@@ -33,7 +33,7 @@ export const asWritten = (line: Line): Entry => single(typeof line === 'string' 
 
 /**
  * Reads quantities out of lines, given the names that the family has used. "3 Horses" is among those only if they meant
- * it as a name. Share text writes a quantity in one way alone, but "• 2 milk" is a line that someone has added to it.
+ * it as a name. Share text writes a quantity in one way alone, so any other number in it belongs to a name.
  */
 export function groceryReader(names: readonly string[]): (line: Line) => Entry {
   let keys: ReadonlySet<string> | undefined;
@@ -42,6 +42,6 @@ export function groceryReader(names: readonly string[]): (line: Line) => Entry {
     const whole = asWritten(line);
     const counted = entryFrom(whole.text);
     if (counted.text === whole.text || isKnown(whole)) return whole;
-    return typeof line === 'string' || AS_SENT.test(line.sent) || isKnown(counted) ? counted : whole;
+    return typeof line === 'string' || AS_SENT.test(line.sent) ? counted : whole;
   };
 }
