@@ -89,8 +89,8 @@ const useStyles = themedStyles(({ colors, dp, gap, half, insets, pad, portrait, 
     position: 'absolute',
     left: gap,
     right: gap,
-    // Clear of the bottom bar.
-    bottom: insets.bottom + gap + (portrait ? target + gap : 0),
+    // Where it covers the fewest buttons: over the bottom bar, or in the free middle of a wide screen's title row.
+    ...(portrait ? { bottom: insets.bottom + target + gap * 2 } : { top: insets.top + half }),
     alignItems: 'center',
     zIndex: NOTICE_LEVEL,
     pointerEvents: 'box-none',
