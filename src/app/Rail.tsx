@@ -103,7 +103,7 @@ export const Rail = observer(function Rail({ current }: { current: TabName | nul
           />
         )}
       </View>
-      {moreOpen && (
+      {moreOpen && rest.length > 0 && (
         <Dialog title={say.more} onClose={() => setMoreOpen(false)}>
           {rest.map((tab) => (
             <LinkRow

@@ -39,7 +39,6 @@ export const DayCell = memo(function DayCell({ day, chosen, outside, named, dots
     <Press
       label={label.filter(Boolean).join(', ')}
       aria-current={isToday ? 'date' : undefined}
-
       onPress={() => onPress(date)}
       style={[styles.cell, !outside && styles.inside, holiday && styles.holiday, chosen && styles.chosen]}
     >

@@ -61,7 +61,7 @@ export const DutyCard = memo(function DutyCard(props: DutyCardProps): ReactNode 
   const tone = done ? 'onSolid' : 'muted';
   const worth = stars > 1 && (
     <Text size="caption" tone={tone} weight="medium">
-      {stars > 2 && !roomy ? `★${stars}` : '★'.repeat(stars)}
+      {'★'.repeat(stars)}
     </Text>
   );
   const name = (

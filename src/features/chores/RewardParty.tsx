@@ -1,9 +1,9 @@
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import { useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import type { Reward } from '../../domain/records/chores';
 import type { Person } from '../../domain/records/people';
 import { choreWords as say } from '../../i18n/en/chores';
+import { Card } from '../../ui/Box';
 import { Button } from '../../ui/Button';
 import { IconDisc } from '../../ui/IconDisc';
 import { Layer } from '../../ui/Layers';
@@ -59,31 +59,25 @@ function Party({ person, reward, stars, onClose }: RewardPartyProps): ReactNode 
             ms={2600}
           />
         ))}
-      <Text size="timer" weight="bold" tone={person.color} center lines={2}>
-        {say.wellDone(person.name)}
-      </Text>
-      <View style={styles.halo}>
-        <IconDisc solid icon={icon} color={color} size={Math.min(width * 0.5, height * 0.32)} />
-      </View>
-      <Text size="title" weight="bold" center lines={2}>
-        {reward.title}
-      </Text>
-      <Text size="label" tone="muted" center>
-        {say.starsInAWeek(stars)}
-      </Text>
-      <Button kind="primary" icon={PartyPopper} label={say.hooray} onPress={onClose} />
+      <Card style={styles.prize}>
+        <Text size="timer" weight="bold" tone={person.color} center lines={2}>
+          {say.wellDone(person.name)}
+        </Text>
+        <IconDisc solid icon={icon} color={color} size={Math.min(width * 0.4, height * 0.3)} />
+        <Text size="title" weight="bold" center lines={2}>
+          {reward.title}
+        </Text>
+        <Text size="label" tone="muted" center>
+          {say.starsInAWeek(stars)}
+        </Text>
+        <Button kind="primary" icon={PartyPopper} label={say.hooray} onPress={onClose} />
+      </Card>
     </ModalView>
   );
 }
 
-const useStyles = themedStyles(({ colors, gap, height, pad }) => ({
-  party: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap,
-    padding: pad,
-    overflow: 'hidden',
-  },
-  halo: { padding: gap, borderRadius: height, backgroundColor: colors.surface },
+const useStyles = themedStyles(({ pad, radius }) => ({
+  party: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: pad, overflow: 'hidden' },
+  // The stars come out from behind this, so they never cross the words.
+  prize: { alignItems: 'center', maxWidth: '100%', padding: pad * 2, borderRadius: radius * 2 },
 }));

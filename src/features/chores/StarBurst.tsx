@@ -51,12 +51,7 @@ export function StarBurst({ count, reach, size, ms }: StarBurstProps): ReactNode
         ];
         return (
           <Animated.View key={index} style={{ position: 'absolute', transform }}>
-            <Glyph
-              color={DAY.hues[hue].solid}
-
-              fill={NIGHT.hues[hue].solid}
-              size={size * (1 - (index % 3) * 0.2)}
-            />
+            <Glyph color={DAY.hues[hue].solid} fill={NIGHT.hues[hue].solid} size={size * (1 - (index % 3) * 0.2)} />
           </Animated.View>
         );
       })}

@@ -86,6 +86,7 @@ const CalendarRow = observer(function CalendarRow({
 });
 
 export const CalendarsScreen = observer(function CalendarsScreen(): ReactNode {
+  const { phone } = useTheme();
   const { all } = useStore(Calendars);
   const picker = useStore(FilePicker);
   const go = useGo();
@@ -98,7 +99,7 @@ export const CalendarsScreen = observer(function CalendarsScreen(): ReactNode {
       title={say.calendarsTitle}
       back
       scroll
-      actions={<Button kind="primary" icon={FileDown} label={say.importFile} onPress={startImport} />}
+      actions={<Button kind="primary" icon={FileDown} iconOnly={phone} label={say.importFile} onPress={startImport} />}
     >
       {all.length === 0 ? (
         <Empty icon={CalendarRange} title={say.noCalendars} hint={say.noCalendarsHint} />

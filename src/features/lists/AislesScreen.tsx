@@ -8,7 +8,7 @@ import type { Aisle } from '../../domain/records/lists';
 import { listWords as say } from '../../i18n/en/lists';
 import { Card } from '../../ui/Box';
 import { Toggle } from '../../ui/rows';
-import { Columns, Screen } from '../../ui/Screen';
+import { Screen } from '../../ui/Screen';
 import { Arranger } from './Arranger';
 import { lookOf } from './keyLooks';
 import { RenameDialog } from './RenameDialog';
@@ -19,25 +19,23 @@ export const AislesScreen = observer(function AislesScreen(): ReactNode {
   const [editing, setEditing] = useState<Aisle | null>(null);
   return (
     <Screen back scroll title={say.aisles}>
-      <Columns>
-        <Card>
-          <Toggle
-            icon={Signpost}
-            label={say.group}
-            detail={say.groupDetail}
-            value={preferences.settings.groupByAisle}
-            onChange={(groupByAisle) => void preferences.change({ groupByAisle })}
-          />
-        </Card>
-        <Arranger
-          store={aisles}
-          things={aisles.all}
-          show={({ id, name }) => ({ name, ...lookOf(name, iconOfAisle(id)) })}
-          columns={1}
-          words={{ field: say.newAisle, what: say.aName, added: say.aisleAdded }}
-          onEdit={setEditing}
+      <Card>
+        <Toggle
+          icon={Signpost}
+          label={say.group}
+          detail={say.groupDetail}
+          value={preferences.settings.groupByAisle}
+          onChange={(groupByAisle) => void preferences.change({ groupByAisle })}
         />
-      </Columns>
+      </Card>
+      <Arranger
+        store={aisles}
+        things={aisles.all}
+        show={({ id, name }) => ({ name, ...lookOf(name, iconOfAisle(id)) })}
+        columns={1}
+        words={{ field: say.newAisle, what: say.aName, added: say.aisleAdded }}
+        onEdit={setEditing}
+      />
       {editing && (
         <RenameDialog
           title={say.renameAisle}

@@ -53,14 +53,14 @@ export const Keyboard = observer(function Keyboard({ onKey }: { onKey: (label: s
 });
 
 const useStyles = themedStyles(({ dp, half, portrait }) => ({
-  keys: { flexGrow: portrait ? 4 : 5, flexBasis: 0, minHeight: 0 },
-  content: { gap: half, overflow: 'hidden' },
+  keys: { flexGrow: portrait ? 4.4 : 5, flexBasis: 0, minHeight: 0 },
+  content: { flexGrow: 1, justifyContent: 'space-between', gap: half, overflow: 'hidden' },
   key: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    paddingVertical: dp(14),
+    paddingVertical: dp(portrait ? 14 : 15),
     borderRadius: dp(18),
   },
   label: { maxWidth: '100%' },

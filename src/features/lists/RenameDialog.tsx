@@ -1,4 +1,3 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import type { Outcome } from '../../board/board';
 import { useDraft } from '../../board/context';
@@ -51,7 +50,7 @@ export function RenameDialog({
   const save = (): void => finish(() => onSave(text));
   const actions = (
     <>
-      {onDelete && <Button kind="danger" icon={Trash} label={words.delete} onPress={() => finish(onDelete)} />}
+      {onDelete && <Button grow kind="danger" label={words.delete} onPress={() => finish(onDelete)} />}
       <DialogActions onCancel={onClose} confirm={words.save} onConfirm={save} />
     </>
   );

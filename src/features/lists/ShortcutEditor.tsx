@@ -51,7 +51,12 @@ export const ShortcutEditor = observer(function ShortcutEditor(): ReactNode {
   }
 
   return (
-    <Screen back scroll title={say.keys} actions={<Button icon={RotateCcw} label={say.reset} onPress={reset} />}>
+    <Screen
+      back
+      scroll
+      title={say.keys}
+      actions={<Button icon={RotateCcw} label={say.reset} text={phone ? say.resetShort : undefined} onPress={reset} />}
+    >
       <Arranger
         store={shortcuts}
         things={shortcuts.all}

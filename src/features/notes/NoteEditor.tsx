@@ -65,7 +65,7 @@ export function NoteEditor({ params }: ScreenProps<'NoteEditor'>): ReactNode {
             multiline
             hideLabel
             label={say.text}
-            placeholder={say.example}
+            placeholder={say.hint}
             autoFocus={!note}
             value={draft.text}
             problem={problem && messageFor(problem)}

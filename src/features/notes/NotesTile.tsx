@@ -13,7 +13,7 @@ import { useGo } from '../../ui/navigation';
 import { Press } from '../../ui/Press';
 import { Text } from '../../ui/Text';
 import { themedStyles, useTheme, type Theme } from '../../ui/theme';
-import { Tile, roomIn, widthOf, type TileSize } from '../../ui/Tile';
+import { Tile, TileHint, roomIn, widthOf, type TileSize } from '../../ui/Tile';
 
 interface Slip {
   note: Note;
@@ -85,12 +85,17 @@ export const NotesTile = observer(function NotesTile(size: TileSize): ReactNode 
   const pinned = all.filter((note) => note.pinned).sort(byPinThenAge);
   if (pinned.length > 0) return <Pinned notes={pinned} onPress={open} {...size} />;
   const hint = all.length > 0 ? say.nonePinned : say.none;
-  const lines = Math.max(1, Math.floor(roomIn(theme, size).height / theme.fonts.label.lineHeight));
+  const room = roomIn(theme, size).height;
+  const lines = Math.max(1, Math.floor(room / theme.fonts.label.lineHeight));
   return (
     <Tile {...size} title={say.title} icon={StickyNote} tone="gold" label={say.label([hint])} onPress={open}>
-      <Text size="label" tone="muted" lines={lines}>
-        {hint}
-      </Text>
+      {lines > 4 ? (
+        <TileHint icon={StickyNote} color="gold" title={hint} room={room} />
+      ) : (
+        <Text size="label" tone="muted" lines={lines}>
+          {hint}
+        </Text>
+      )}
     </Tile>
   );
 });

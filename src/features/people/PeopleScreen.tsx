@@ -1,5 +1,5 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
@@ -52,21 +52,23 @@ export const PeopleScreen = observer(function PeopleScreen(): ReactNode {
             <Row key={person.id} gap="half">
               <PersonBadge person={person} size={target} />
               <Press label={words.editThing(person.name)} onPress={() => setEditing(person.id)} style={styles.person}>
-                <Text weight="medium" lines={2} style={styles.name}>
+                <Text weight="medium" lines={2} grow>
                   {person.name}
                 </Text>
-                <Icon icon={Pencil} tone="muted" size={target / 3} />
+                <Icon icon={Pencil} tone="muted" />
               </Press>
               <Button
+                kind="plain"
                 iconOnly
-                icon={ChevronUp}
+                icon={ArrowUp}
                 label={words.earlier(person.name)}
                 disabled={index === 0}
                 onPress={() => void roster.move(person.id, -1)}
               />
               <Button
+                kind="plain"
                 iconOnly
-                icon={ChevronDown}
+                icon={ArrowDown}
                 label={words.later(person.name)}
                 disabled={index === all.length - 1}
                 onPress={() => void roster.move(person.id, 1)}
@@ -81,6 +83,5 @@ export const PeopleScreen = observer(function PeopleScreen(): ReactNode {
 });
 
 const useStyles = themedStyles(({ gap, half }) => ({
-  person: { flex: 1, flexDirection: 'row', alignItems: 'center', gap, paddingLeft: half },
-  name: { flexShrink: 1 },
+  person: { flex: 1, flexDirection: 'row', alignItems: 'center', gap, paddingLeft: half, paddingRight: gap },
 }));

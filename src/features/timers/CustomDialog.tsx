@@ -72,7 +72,7 @@ export function CustomDialog({ onClose }: { onClose: () => void }): ReactNode {
   const field = (
     <TextField
       label={say.label}
-      placeholder={say.labelExample}
+      placeholder={say.labelHint}
       returnKeyType="done"
       value={label}
       problem={refused === 'longLabel' ? say.problems.longLabel : null}

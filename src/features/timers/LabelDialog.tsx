@@ -26,7 +26,7 @@ export function LabelDialog({ timer, onClose }: { timer: Timer; onClose: () => v
       <TextField
         autoFocus
         label={say.label}
-        placeholder={say.labelExample}
+        placeholder={say.labelHint}
         returnKeyType="done"
         value={label}
         problem={refused && say.problems[refused]}

@@ -51,7 +51,7 @@ export const dinnerWords = {
   ingredientsOf: (name: string): string => `Ingredients of ${name}`,
   ingredientsChanged: (name: string): string => `Changed the ingredients of “${name}”`,
   ingredientsHint: 'One on each line, as you would put it on the shopping list. You can paste them from a recipe.',
-  ingredientsExample: '2 onions\nMinced beef\n500 g spaghetti',
+  ingredientsExample: 'For example:\n2 onions\nMinced beef\n500 g spaghetti',
   dishProblem(problem: DishProblem): string {
     switch (problem.code) {
       case 'duplicate':

@@ -50,7 +50,7 @@ export const editorWords = {
   addPeople: 'Add people',
   place: 'Place',
   note: 'Note',
-  noteHint: 'Bring trainers',
+  noteHint: 'Anything to bring or remember?',
   reminder: 'Reminder',
   noReminder: 'No reminder',
   reminderAt(minutes: number, allDay: boolean, wording: Wording): string {

@@ -89,6 +89,7 @@ export const listWords = {
   pictureName: (key: string): string =>
     key.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`).replace(/^./, (letter) => letter.toUpperCase()),
   reset: 'Reset to default',
+  resetShort: 'Reset',
   resetTitle: 'Reset the shortcut keys?',
   resetDetail: 'Your keys will be replaced by the starter set of 24.',
   resetConfirm: 'Reset',

@@ -6,7 +6,7 @@ export const noteWords = {
   remove: 'Delete note',
   text: 'Note',
   aNote: 'a note',
-  example: 'Grandma arrives at 4. The key is with Jo.',
+  hint: 'What should the family know?',
   used: (length: number): string => `${length} of ${NOTE_LIMIT}`,
   pinToHome: 'Pin to Home',
   pinDetail: 'Everyone sees it without opening Notes.',

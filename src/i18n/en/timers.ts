@@ -19,7 +19,7 @@ export const timerWords = {
   customHint: 'Type 130 for 1 min 30 s, or 2000 for 20 min.',
   start: 'Start',
   label: 'Label (optional)',
-  labelExample: 'Pasta',
+  labelHint: 'What is it for?',
   labelTitle: 'Label this timer',
   relabel: (name: string): string => `${name}: change label`,
   none: 'No timers running',
