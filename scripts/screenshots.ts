@@ -1,34 +1,24 @@
 import { chromium } from '@playwright/test';
 import { SIZES, button, goHome, homeShows, seed, tab } from '../e2e/support/board';
+import { aBoard } from '../e2e/support/boards';
 import { launchOptions } from '../e2e/support/browser';
+import { storePhotos } from '../e2e/support/photos';
 import { serveSite } from '../e2e/support/site';
-import { aFamily } from '../test/family';
-import { aNote, anItem } from '../test/records';
-
-const SHOPPING = ['Milk', 'Eggs', 'Tomatoes', 'Washing-up liquid', 'Bananas', 'Pasta'];
-const TO_DO = ['Call the plumber', 'Return books', 'Water the plants'];
 
 /** Pictures of the production build, with an invented family, for the README and the guide. */
 async function main(): Promise<void> {
   const site = await serveSite();
   const browser = await chromium.launch(launchOptions);
   const page = await browser.newPage({ viewport: SIZES.landscape, locale: 'en-GB', timezoneId: 'Europe/London' });
-  const picture = async (name: string): Promise<void> => {
-    await page.waitForTimeout(700);
-    await page.screenshot({ path: `docs/images/${name}.png` });
+  const picture = async (name: string, type = 'png'): Promise<void> => {
+    await page.waitForTimeout(2000);
+    await page.screenshot({ path: `docs/images/${name}.${type}` });
   };
 
   await page.clock.install({ time: new Date('2027-03-10T12:48:00Z') });
   await page.goto(site.url);
   await homeShows(page);
-  await seed(page, {
-    ...aFamily(),
-    listItems: [
-      ...SHOPPING.map((text, index) => anItem(text, { quantity: [2, 1, 6][index] ?? 1 })),
-      ...TO_DO.map((text) => anItem(text, { list: 'todo' })),
-    ],
-    notes: [aNote('Spare key is with Mrs Patel next door', { pinned: true })],
-  });
+  await seed(page, { ...aBoard(), timers: [], photos: await storePhotos(page, 3) });
   await button(page, /^Timer/).click();
   await button(page, '10 min').click();
   await picture('timer');
@@ -37,10 +27,16 @@ async function main(): Promise<void> {
   await picture('month');
   await tab(page, 'Lists').click();
   await picture('lists');
+  await tab(page, 'Dinners').click();
+  await picture('dinners');
+  await tab(page, 'Chores').click();
+  for (const name of ['Brush teeth, Ava', 'Brush teeth, Leo', 'Make the bed, Leo'])
+    await page.getByRole('checkbox', { name }).click();
+  await picture('chores');
   await goHome(page);
   await picture('home');
   await page.clock.fastForward('06:00');
-  await picture('slide-show');
+  await picture('slide-show', 'jpg');
 
   await browser.close();
   await site.stop();
