@@ -116,3 +116,16 @@ test('a swipe and the keyboard turn the show, which resumes after a reload and f
   await page.reload();
   await expect.poll(upright).toBe(true);
 });
+
+test('case 18: a double tap only wakes over a dialog too', async ({ page, open }) => {
+  await open();
+  await button(page, /^Timer/).click();
+  await button(page, /^Custom/).click();
+  await button(page, '5').click();
+  const key = await button(page, '5').boundingBox();
+  await page.clock.fastForward('06:00');
+  await expect(show(page)).toBeVisible();
+  await page.mouse.dblclick(key.x + 30, key.y + 30, { delay: 40 });
+  await page.waitForTimeout(500);
+  await expect(page.getByRole('dialog').getByRole('img', { name: /\b5 seconds/ })).toBeVisible({ timeout: 1000 });
+});

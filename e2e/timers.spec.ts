@@ -1,4 +1,5 @@
-import { button, expect, test } from './support/board';
+import { aTimer } from '../test/timers';
+import { SIZES, button, expect, test } from './support/board';
 
 const alarm = (page) => page.getByRole('alertdialog', { name: 'Time’s up' });
 
@@ -114,4 +115,24 @@ test('Settings plays the alarm once and fills the screen', async ({ page, open }
   await sounding(page).toEqual([false]);
   await button(page, /^Full screen/).click();
   await onDevice(page, () => document.fullscreenElement?.tagName).toBe('HTML');
+});
+
+test('a double tap on Dismiss does not reach the timer under the alarm', async ({ page, open }) => {
+  await page.setViewportSize(SIZES.small);
+  await open({ timers: [aTimer(60), aTimer(3600, { label: 'Roast' })] });
+  await button(page, /^Timer/).click();
+  const cancel = button(page, /^Cancel.*Roast/);
+  await cancel.waitFor();
+  await page.clock.fastForward(70_000);
+  await expect(alarm(page)).toBeVisible();
+  // With time stopped, the two taps are a double tap on a slow machine too.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
+  await button(page, 'Dismiss').click();
+  await expect(alarm(page)).toBeHidden();
+  await cancel.click({ force: true });
+  await page.clock.resume();
+  await page.waitForTimeout(500);
+  await expect(cancel).toBeVisible({ timeout: 1000 });
+  await cancel.click();
+  await expect(cancel).toBeHidden();
 });

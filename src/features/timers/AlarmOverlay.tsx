@@ -20,6 +20,7 @@ import { headingProps } from '../../ui/platformProps';
 import { Press } from '../../ui/Press';
 import { Text, type Tone } from '../../ui/Text';
 import { themedStyles, useTheme } from '../../ui/theme';
+import { useTapShield } from '../../ui/useTapShield';
 
 /** The ground is solid orange by day, and dim by night. */
 const useInk = (): Tone => (useTheme().night ? 'orange' : 'onSolid');
@@ -43,8 +44,9 @@ const Since = observer(function Since({ timer, center }: { timer: Timer; center:
   );
 });
 
-function Finished({ timer, alone }: { timer: Timer; alone: boolean }): ReactNode {
-  const controls = useStore(TimerControls);
+type OnAnswer = (answer: 'snooze' | 'dismiss', id: string) => void;
+
+function Finished({ timer, alone, onAnswer }: { timer: Timer; alone: boolean; onAnswer: OnAnswer }): ReactNode {
   const { portrait } = useTheme();
   const styles = useStyles();
   const name = timerName(timer);
@@ -60,7 +62,7 @@ function Finished({ timer, alone }: { timer: Timer; alone: boolean }): ReactNode
         <Since timer={timer} center={!inRow} />
       </Column>
       <Row>
-        <Press label={say.actOn(say.addMinute, name)} onPress={() => controls.snooze(timer.id)} style={button}>
+        <Press label={say.actOn(say.addMinute, name)} onPress={() => onAnswer('snooze', timer.id)} style={button}>
           <Text size="title" weight="medium">
             {say.addMinute}
           </Text>
@@ -68,7 +70,7 @@ function Finished({ timer, alone }: { timer: Timer; alone: boolean }): ReactNode
         <Press
           label={words.dismiss}
           accessibilityHint={name}
-          onPress={() => controls.dismiss(timer.id)}
+          onPress={() => onAnswer('dismiss', timer.id)}
           style={[button, styles.dismiss]}
         >
           <Text size={alone ? 'hero' : 'title'} weight="bold" tone="onSolid">
@@ -92,7 +94,7 @@ const Silent = observer(function Silent(): ReactNode {
   );
 });
 
-function Alarm({ timers }: { timers: readonly Timer[] }): ReactNode {
+function Alarm({ timers, onAnswer }: { timers: readonly Timer[]; onAnswer: OnAnswer }): ReactNode {
   const { fonts, portrait } = useTheme();
   const styles = useStyles();
   const ink = useInk();
@@ -108,7 +110,7 @@ function Alarm({ timers }: { timers: readonly Timer[] }): ReactNode {
           </Text>
         </View>
         {timers.map((timer) => (
-          <Finished key={timer.id} timer={timer} alone={alone} />
+          <Finished key={timer.id} timer={timer} alone={alone} onAnswer={onAnswer} />
         ))}
         <Silent />
       </ScrollView>
@@ -118,12 +120,21 @@ function Alarm({ timers }: { timers: readonly Timer[] }): ReactNode {
 
 export const AlarmOverlay = observer(function AlarmOverlay(): ReactNode {
   const { ringing } = useStore(Timers);
+  const controls = useStore(TimerControls);
+  const [shield, raiseShield] = useTapShield();
+  const onAnswer: OnAnswer = (answer, id) => {
+    raiseShield();
+    void controls[answer](id);
+  };
   return (
-    ringing.length > 0 && (
-      <Layer level="alarm">
-        <Alarm timers={ringing} />
-      </Layer>
-    )
+    <>
+      {ringing.length > 0 && (
+        <Layer level="alarm">
+          <Alarm timers={ringing} onAnswer={onAnswer} />
+        </Layer>
+      )}
+      {shield}
+    </>
   );
 });
 
