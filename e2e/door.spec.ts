@@ -52,3 +52,35 @@ test('check 9 and case 17: light, not warming up, shows Home; the camera is othe
   await homeShows(page);
   await expect.poll(cameraOn).toBe(false);
 });
+
+test.describe('with a finger', () => {
+  test.use({ hasTouch: true });
+
+  test('the slider follows a tap and a slide, but not a scroll that starts on it', async ({ page, open }) => {
+    await open({ settings: { doorTriggerOn: true } });
+    await button(page, 'Settings').click();
+    const below = page.getByRole('switch', { name: /^Also wake/ });
+    const sensitivity = button(page, /Sensitivity/i)
+      .first()
+      .locator('..');
+    const session = await page.context().newCDPSession(page);
+    const touch = (type, ...touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    /** From one share of the slider's width to another, while moving `down`. */
+    async function drag(from, to, down) {
+      await below.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+      const { x, y, width } = await below.boundingBox();
+      const at = (share) => ({ x: x + width * (from + (to - from) * share), y: y - 40 + down * share });
+      await touch('touchStart', at(0));
+      for (let step = 1; step <= 10; step++) await touch('touchMove', at(step / 10));
+      await page.waitForTimeout(200);
+      await touch('touchEnd');
+      await page.waitForTimeout(300);
+    }
+    await drag(0.25, 0.25, 0);
+    await expect(sensitivity).toContainText('3');
+    await drag(0.25, 0.75, 20);
+    await expect(sensitivity).toContainText('8');
+    await drag(0.15, 0.15, 200);
+    await expect(sensitivity).toContainText('8', { timeout: 1000 });
+  });
+});

@@ -1,7 +1,7 @@
 import Gauge from 'lucide-react-native/icons/gauge';
 import ScanEye from 'lucide-react-native/icons/scan-eye';
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { useBoard } from '../../board/context';
 import { doorWords as say } from '../../i18n/en/door';
@@ -9,6 +9,10 @@ import { Stepper, Toggle } from '../../ui/rows';
 import { themedStyles } from '../../ui/theme';
 
 const STEPS = Array.from({ length: 10 }, (_, index) => index + 1);
+/** A browser would take a slide to the right as "back", and leave the board. React Native has no such style. */
+const KEEPS_SIDEWAYS: object = { touchAction: 'pan-y' };
+/** A finger that moves less than this has tapped. */
+const SLOP = 10;
 
 /** The slider is for fingers. The − and + above it do the same for keyboards and screen readers. */
 export const Tuning = observer(function Tuning(): ReactNode {
@@ -18,8 +22,14 @@ export const Tuning = observer(function Tuning(): ReactNode {
   const [width, setWidth] = useState(1);
   const choose = (step: number): void =>
     void preferences.change({ doorSensitivity: Math.min(Math.max(step, 1), STEPS.length) });
-  const slide = ({ nativeEvent }: GestureResponderEvent): void =>
-    choose(Math.ceil((nativeEvent.locationX / width) * STEPS.length));
+  const start = useRef({ x: 0, y: 0 });
+  // A finger that goes up or down is scrolling the page.
+  function follow({ nativeEvent: { pageX, pageY, locationX } }: GestureResponderEvent, lifted: boolean): void {
+    const across = Math.abs(pageX - start.current.x);
+    const down = Math.abs(pageY - start.current.y);
+    if (across > Math.max(down, SLOP) || (lifted && down <= SLOP))
+      choose(Math.ceil((locationX / width) * STEPS.length));
+  }
   return (
     <>
       <Stepper
@@ -32,11 +42,12 @@ export const Tuning = observer(function Tuning(): ReactNode {
       />
       <View
         aria-hidden
-        style={styles.slider}
+        style={[styles.slider, KEEPS_SIDEWAYS]}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         onStartShouldSetResponder={() => true}
-        onResponderMove={slide}
-        onResponderRelease={slide}
+        onResponderGrant={({ nativeEvent }) => void (start.current = { x: nativeEvent.pageX, y: nativeEvent.pageY })}
+        onResponderMove={(event) => follow(event, false)}
+        onResponderRelease={(event) => follow(event, true)}
       >
         {STEPS.map((step) => (
           <View
