@@ -16,10 +16,11 @@ interface Slide extends Pick<PhotoViewProps, 'photo' | 'size'> {
 /** Advances by itself. A photo fades in over the last one that showed, so two are decoded at most. */
 export const Slides = observer(function Slides({ size, shift }: SlidesProps): ReactNode {
   const show = useStore(Show);
-  const { slideIntervalSec } = useBoard().preferences.settings;
+  const { clock, preferences } = useBoard();
+  const { slideIntervalSec } = preferences.settings;
   const { turn, resumed } = show;
   const photo = resumed ? show.photoAt(turn) : undefined;
-  const rotates = show.readable.length > 1;
+  const rotates = show.readable.length > 1 && clock.foreground;
 
   useEffect(() => void show.resume(), [show]);
   useEffect(() => {

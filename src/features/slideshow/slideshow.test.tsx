@@ -117,3 +117,14 @@ test('an unreadable photo is passed over with the last one still showing', async
   await wait();
   expect(showing()).toEqual([photos[0].localUri, photos[2].localUri]);
 });
+
+test('no photo loses its turn while the board is out of sight', async () => {
+  const { photos, system } = await withPhotos(9);
+  await press('Play the slide show');
+  act(() => system.setForeground(false));
+  for (let slide = 0; slide < 3; slide++) await wait(60_000);
+  act(() => system.setForeground(true));
+  expect(showing().at(-1)).toBe(photos[0].localUri);
+  await wait(60_000);
+  expect(showing().at(-1)).toBe(photos[1].localUri);
+});
