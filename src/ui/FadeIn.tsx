@@ -9,5 +9,10 @@ export function FadeIn({ shown, children }: { shown: boolean; children: ReactNod
   useEffect(() => {
     if (shown) Animated.timing(opacity, { toValue: 1, duration, useNativeDriver: true }).start();
   }, [opacity, shown, duration]);
-  return <Animated.View style={[StyleSheet.absoluteFill, { opacity }]}>{children}</Animated.View>;
+  // Otherwise Android fades each child by itself, and a photo's black ground shows through it.
+  return (
+    <Animated.View needsOffscreenAlphaCompositing style={[StyleSheet.absoluteFill, { opacity }]}>
+      {children}
+    </Animated.View>
+  );
 }
