@@ -69,3 +69,15 @@ test('no volume means muted on iOS; on Android it is not the alarm’s volume', 
   device.volume = 0;
   expect(await sound.readiness()).toBe(Platform.select({ ios: 'muted', android: 'ready' }));
 });
+
+test('checking the volume leaves another app’s music playing, and never weakens an alarm or a chime', async () => {
+  const loud = Platform.select({ ios: 'Playback', android: 'Alarm' });
+  await sound.readiness();
+  expect(device.category[0]).toBe(Platform.select({ ios: 'Ambient', android: 'Alarm' }));
+  await Promise.all([sound.readiness(), sound.ring(), sound.readiness()]);
+  expect(device.category[0]).toBe(loud);
+  await sound.silence();
+  await Promise.all([sound.chime(), sound.readiness()]);
+  expect(device.category[0]).toBe(loud);
+  players.forEach((player) => player.end(true));
+});

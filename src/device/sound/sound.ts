@@ -12,15 +12,20 @@ const FOREVER = -1;
 const playing = new Set<Player>();
 let alarm: Promise<Player> | null = null;
 
-function load(name: 'alarm' | 'chime'): Promise<Player> {
-  // Both categories sound in silent mode. On Android, not mixing would let any other app's sound pause the alarm.
-  if (IOS) Player.setCategory('Playback', false);
+/** A player that is `audible` counts as playing from now, so that no silent one changes the category under it. */
+function load(name: 'alarm' | 'chime', audible = true): Promise<Player> {
+  // Playback and Alarm sound in silent mode. Merely loading under Playback stops another app's music; Ambient mixes.
+  if (IOS) Player.setCategory(audible || playing.size > 0 ? 'Playback' : 'Ambient', false);
+  // Not mixing would let any other app's sound pause the alarm.
   else Player.setCategory('Alarm', true);
   return new Promise((resolve, reject) => {
     // iOS reads the path as a URL.
-    const player: Player = new Player(`${name}.wav`, encodeURI(Player.MAIN_BUNDLE), (error: unknown) =>
-      error ? reject(new Error(`Cannot load ${name}.wav: ${JSON.stringify(error)}`)) : resolve(player),
-    );
+    const player: Player = new Player(`${name}.wav`, encodeURI(Player.MAIN_BUNDLE), (error: unknown) => {
+      if (!error) return resolve(player);
+      playing.delete(player);
+      reject(new Error(`Cannot load ${name}.wav: ${JSON.stringify(error)}`));
+    });
+    if (audible) playing.add(player);
   });
 }
 
@@ -33,7 +38,6 @@ function finish(player: Player): void {
 
 async function playOnce(name: 'alarm' | 'chime'): Promise<Played> {
   const player = await load(name);
-  playing.add(player);
   player.play(() => finish(player));
   return 'played';
 }
@@ -45,7 +49,6 @@ export const sound: Sound = {
   async ring() {
     try {
       const player = await (alarm ??= load('alarm'));
-      playing.add(player);
       player.setNumberOfLoops(FOREVER).play();
       return 'played';
     } catch (error) {
@@ -61,7 +64,7 @@ export const sound: Sound = {
   },
 
   async readiness() {
-    const player = (await load('alarm')) as WithVolume;
+    const player = (await load('alarm', false)) as WithVolume;
     // On Android the library reads the music volume, which says nothing about alarms.
     const volume = IOS ? await new Promise<number>((resolve) => player.getSystemVolume(resolve)) : 1;
     player.release();
