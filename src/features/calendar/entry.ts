@@ -1,5 +1,5 @@
 import type { Occurrence } from '../../domain/calendar/occurrences';
-import type { CivilDate } from '../../domain/dates';
+import { addDays, type CivilDate } from '../../domain/dates';
 import { ageOn, endOn, startOn } from '../../domain/events/agenda';
 import type { Person } from '../../domain/records/people';
 import { agendaWords as say } from '../../i18n/en/agenda';
@@ -32,7 +32,9 @@ export function ageText(one: Occurrence): string {
 function timesOf(one: Occurrence, day: CivilDate, wording: Wording): [start: string, when: string] {
   if (one.event.kind === 'birthday') return [say.birthday, say.birthday];
   const [from, to] = [startOn(one, day), endOn(one, day)];
-  const lastDay = one.endDate > day ? wording.date(one.endDate, 'short') : '';
+  // The midnight that ends a day has the next day's date.
+  const endDate = one.endTime === '00:00' ? addDays(one.endDate, 1) : one.endDate;
+  const lastDay = one.endDate > day ? wording.date(endDate, 'short') : '';
   const end = [lastDay, one.endTime && wording.time(one.endTime)].filter(Boolean).join(' ');
   if (from) return [wording.time(from), end && to !== from ? say.span(wording.time(from), end) : wording.time(from)];
   return [to ? `– ${end}` : say.allDay, end ? say.until(end) : say.allDay];
