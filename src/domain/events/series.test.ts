@@ -115,6 +115,33 @@ test('a moved lesson follows its series’ new name, keeps its own note, and goe
   expect(deleted({ event: skipping, date: '2027-03-23' }, 'later', [moved]).remove).toEqual([]);
 });
 
+test.each(['all', 'later'])('a lesson with only a note of its own follows the day and time of “%s”', (scope) => {
+  const [once, noted] = edit(aLesson(), '2027-03-16', (draft) => ({ ...draft, note: 'Gala' }), 'one');
+  const [twice, late] = edit(once, '2027-03-23', (draft) => withStartTime(draft, '19:00'), 'one');
+  const [event, moved] = edit(twice, '2027-03-30', movedTo('2027-04-02'), 'one');
+  const change = (draft) => withStartTime(withDate(draft, '2027-03-10'), '17:00');
+  expect(edit(event, '2027-03-09', change, scope, { detached: [noted, late, moved] }).slice(-3)).toMatchObject([
+    { date: '2027-03-17', startTime: '17:00', endTime: '17:45', note: 'Gala' },
+    { date: '2027-03-23', startTime: '19:00' },
+    { date: '2027-04-02', startTime: '16:00' },
+  ]);
+});
+
+test('a moved lesson stands alone once its series stops repeating', () => {
+  const [event, moved] = edit(aLesson(), '2027-03-16', movedTo('2027-03-17'), 'one');
+  const once = (draft) => ({ ...draft, rrule: null });
+  expect(edit(event, '2027-03-09', once, 'all', { detached: [moved] })[1].seriesId).toBeNull();
+});
+
+test.each([
+  ['TU', 'TH', '03-04 03-11 03-25'],
+  ['TU,FR', 'WE,FR', '03-03 03-05 03-10 03-12 03-19 03-24 03-26 03-31'],
+])('a deleted lesson stays deleted when Repeats goes from %s to %s', (from, to, expected) => {
+  const event = aLesson({ rrule: `FREQ=WEEKLY;BYDAY=${from}`, skippedDates: ['2027-03-16'] });
+  const change = (draft) => ({ ...draft, rrule: `FREQ=WEEKLY;BYDAY=${to}` });
+  expect(days(edit(event, '2027-03-09', change, 'all'))).toBe(expected);
+});
+
 test.each([
   {
     zone: 'America/New_York',

@@ -1,10 +1,11 @@
 import { repeatsYearly } from '../calendar/occurrences';
 import { formatRule, ruleDays, ruleOf, type Rule } from '../calendar/rule';
-import { addDays, addMonths, daysBetween, fromDay, partsOf, startOfMonth, toDay, type CivilDate } from '../dates';
+import { addDays, addMonths, daysBetween, fromDay, partsOf, startOfMonth, toDay, weekdayOf } from '../dates';
+import type { CivilDate } from '../dates';
 import { changesIn } from '../edits';
 import type { EventRecord } from '../records/calendar';
 import { draftOf, foreignZone, isSeries, movesTiming, startingOn, tidied, type EventDraft } from './drafts';
-import { followsStart, patternOf } from './repeats';
+import { followsStart, patternOf, repeatOf } from './repeats';
 
 /** Which occurrences an edit or a deletion is for. */
 export type Scope = 'one' | 'later' | 'all';
@@ -97,6 +98,17 @@ function movedSkips({ event, date }: Opened, rule: Rule, start: CivilDate, ancho
   });
 }
 
+/** The same when one weekday is swapped for another in the rule itself. */
+function swappedSkips({ event, date }: Opened, rrule: string | null): readonly CivilDate[] {
+  const [was, now] = [repeatOf(event.rrule, date), repeatOf(rrule, date)];
+  if (was?.freq !== 'WEEKLY' || now?.freq !== 'WEEKLY') return event.skippedDates;
+  const [from, ...dropped] = was.weekdays.filter((day) => !now.weekdays.includes(day));
+  const [to, ...added] = now.weekdays.filter((day) => !was.weekdays.includes(day));
+  if (from === undefined || to === undefined || dropped.length + added.length > 0) return event.skippedDates;
+  const place = (weekday: number): number => (weekday - now.weekStart + 7) % 7;
+  return event.skippedDates.map((day) => (weekdayOf(day) === from ? addDays(day, place(to) - place(from)) : day));
+}
+
 /** The event with the changes made to all of it. Fields that were not touched keep their stored form. */
 function changed(opened: Opened, changes: Partial<EventDraft>, zone: string): EventRecord {
   const { event, date } = opened;
@@ -125,7 +137,7 @@ function changed(opened: Opened, changes: Partial<EventDraft>, zone: string): Ev
   if (!rule || (!moved && patternOf(draft.rrule, date) === patternOf(event.rrule, date)))
     return startingOn(timed, event.date);
   const start = newStart(opened, rule, draft.date);
-  const skippedDates = moved ? movedSkips(opened, rule, start, draft.date) : event.skippedDates;
+  const skippedDates = moved ? movedSkips(opened, rule, start, draft.date) : swappedSkips(opened, draft.rrule);
   return { ...startingOn(timed, start), skippedDates };
 }
 
@@ -156,10 +168,25 @@ const skipping = ({ event, date }: Opened): EventRecord => ({
 
 const SHARED = ['title', 'color', 'people', 'place', 'note', 'reminder'] as const;
 
-/** An occurrence that was moved still follows its series in whatever it did not change itself. */
-function following(moved: EventRecord, was: EventRecord, now: EventRecord): EventRecord {
-  const shared = SHARED.filter((name) => String(moved[name]) === String(was[name]));
-  return { ...moved, ...Object.fromEntries(shared.map((name) => [name, now[name]])), seriesId: now.id };
+const timesOf = ({ date, endDate, startTime, endTime, zone }: EventRecord): string =>
+  [startTime, endTime, zone, daysBetween(date, endDate ?? date)].join();
+
+/** A changed series, then its detached occurrences, which follow it in whatever they did not change themselves. */
+function followed(opened: Opened, { changes, detached, zone }: Edit): EventRecord[] {
+  const was = opened.event;
+  const now = changed(opened, changes, zone);
+  const { allDay, startTime, endTime } = now;
+  const following = detached.map((moved) => {
+    const shared = SHARED.filter((name) => String(moved[name]) === String(was[name]));
+    const seriesId = isSeries(now) ? now.id : null;
+    const worded = { ...moved, ...Object.fromEntries(shared.map((name) => [name, now[name]])), seriesId };
+    if (!seriesId || !was.skippedDates.includes(moved.date) || timesOf(moved) !== timesOf(was)) return worded;
+    // It still fills the gap that it left in the series, so it goes where that gap goes.
+    const gap = changed({ ...opened, event: { ...was, skippedDates: [moved.date] } }, changes, zone).skippedDates[0];
+    const { date, endDate } = startingOn(now, gap ?? moved.date);
+    return { ...worded, date, endDate, allDay, startTime, endTime, zone: now.zone };
+  });
+  return [now, ...following];
 }
 
 interface Edit {
@@ -173,12 +200,10 @@ interface Edit {
 }
 
 /** The records to store for an edit. */
-export function edited(opened: Opened, { changes, scope, detached, zone, newId }: Edit): EventRecord[] {
+export function edited(opened: Opened, edit: Edit): EventRecord[] {
   const { event, date } = opened;
-  if (scope === 'all' || !isSeries(event)) {
-    const after = changed(opened, changes, zone);
-    return [after, ...detached.map((moved) => following(moved, event, after))];
-  }
+  const { changes, scope, zone, newId } = edit;
+  if (scope === 'all' || !isSeries(event)) return followed(opened, edit);
   if (scope === 'one') {
     const draft = tidied({ ...draftOf(event, date, zone), ...changes, rrule: null });
     const alone = {
@@ -195,12 +220,9 @@ export function edited(opened: Opened, { changes, scope, detached, zone, newId }
   const rule = ruleOf({ rrule: changes.rrule ?? null });
   const sameCount = rule?.count && rule.count === ruleOf(event)?.count;
   const rest = sameCount ? { rrule: formatRule({ ...rule, count: ruleOf(later)?.count ?? null }) } : {};
-  const after = changed({ event: { ...later, id: newId }, date }, { ...changes, ...rest }, zone);
-  return [
-    earlier,
-    after,
-    ...detached.filter((moved) => moved.date >= date).map((moved) => following(moved, event, after)),
-  ];
+  const detached = edit.detached.filter((moved) => moved.date >= date);
+  const half = { event: { ...later, id: newId }, date };
+  return [earlier, ...followed(half, { ...edit, changes: { ...changes, ...rest }, detached })];
 }
 
 export function deleted(opened: Opened, scope: Scope, detached: readonly EventRecord[]): Rewrite {
