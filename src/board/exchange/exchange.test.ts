@@ -3,6 +3,7 @@ import { seed, testBoard } from '../../../test/board';
 import { CONTACTS, SCHOOL, ics, vevent } from '../../../test/calendarFiles';
 import { aPerson, anEvent } from '../../../test/records';
 import { holidaysOf, occurrencesBetween } from '../../domain/calendar/occurrences';
+import { Events } from '../calendar/events';
 import { Calendars } from './calendars';
 import { exportCalendar } from './exportCalendar';
 import { Importer } from './importer';
@@ -96,6 +97,47 @@ test('a newer copy updates the calendar and keeps what was set on the board', as
   await bringIn(SCHOOL);
   expect(titles()).toEqual(['Moved here', 'Spring play', 'Swim club']);
   expect(named('Swim club').skippedDates).toEqual(['2027-03-17']);
+});
+
+const MOVED = 'UID:swim|RECURRENCE-ID:20270324T160000Z|DTSTART:20270326T160000Z';
+
+async function withSwimming() {
+  const app = await open();
+  await app.bringIn(SCHOOL);
+  const lessons = () => app.shown().flatMap((line) => (line.endsWith('Swimming') ? line.slice(8, 16) : []));
+  return {
+    ...app,
+    lessons,
+    events: app.board.get(Events),
+    opened: { event: app.named('Swimming'), date: '2027-03-17' },
+  };
+}
+
+test('a newer copy reaches both halves of a series that was changed from one day on', async () => {
+  const { board, bringIn, events, lessons, opened, titles } = await withSwimming();
+  await events.edit(opened, { reminder: 30 }, 'later');
+  const newer = withEvent(MOVED)
+    .replace('20270303T160000', '20270303T170000')
+    .replace('FREQ=WEEKLY', 'FREQ=WEEKLY\r\nEXDATE;VALUE=DATE:20270331');
+  await bringIn(newer);
+  expect(lessons()).toEqual(['03 17:00', '10 17:00', '17 17:00', '26 16:00']);
+  const on = (day) => board.records.events.all.find(({ date }) => date === day);
+  expect(on('2027-03-26').reminder).toBe(30);
+  expect(await bringIn(newer)).toMatchObject({ added: [], changed: [], removed: [], kept: [] });
+  await bringIn(SCHOOL.replace('FREQ=WEEKLY', 'FREQ=WEEKLY;COUNT=4'));
+  expect(lessons()).toEqual(['03 16:00', '10 16:00', '17 16:00', '24 16:00']);
+  await events.edit({ event: on('2027-03-17'), date: '2027-03-24' }, { note: 'Gala' }, 'one');
+  await bringIn(SCHOOL.replace('FREQ=WEEKLY', 'FREQ=WEEKLY;COUNT=2'));
+  expect(lessons()).toEqual(['03 16:00', '10 16:00', '24 16:00']);
+  await bringIn(SCHOOL.replace('UID:swim', 'UID:swim\r\nSTATUS:CANCELLED'));
+  expect(titles()).toEqual(['Farm trip', 'Spring play']);
+});
+
+test('a lesson that the file moves is not brought back after “this and later ones” were deleted', async () => {
+  const { bringIn, events, lessons, opened } = await withSwimming();
+  await events.remove(opened, 'later');
+  await bringIn(withEvent(MOVED));
+  expect(lessons()).toEqual(['03 16:00', '10 16:00']);
 });
 
 test('new UIDs make no duplicates, an unreadable event stays, and a namesake is another calendar', async () => {

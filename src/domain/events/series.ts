@@ -141,8 +141,11 @@ function changed(opened: Opened, changes: Partial<EventDraft>, zone: string): Ev
   return { ...startingOn(timed, start), skippedDates };
 }
 
+/** The id of the imported event that a later half was cut from. Any other imported event is its own origin. */
+export const originOf = (id: string): string => id.replace(/-.*/, '');
+
 /** A series cut in two before the opened occurrence. The later half still needs an id of its own. */
-function split(opened: Opened): [earlier: EventRecord, later: EventRecord] {
+export function split(opened: Opened): [earlier: EventRecord, later: EventRecord] {
   const { event, date } = opened;
   const rule = ruleOf(event);
   const half = (keep: (day: CivilDate) => boolean, end: Partial<Rule>): EventRecord => ({
@@ -151,11 +154,12 @@ function split(opened: Opened): [earlier: EventRecord, later: EventRecord] {
     skippedDates: event.skippedDates.filter(keep),
     extraDates: event.extraDates.filter((day) => keep(day) && day !== date),
   });
+  const ended = { count: null, until: addDays(date, -1) };
   const count = rule?.count ? rule.count - daysBefore(opened) : null;
   return [
-    half((day) => day < date, { count: null, until: addDays(date, -1) }),
+    half((day) => day < date, ended),
     startingOn(
-      half((day) => day >= date, { count }),
+      half((day) => day >= date, count === 0 ? ended : { count }),
       date,
     ),
   ];
@@ -221,7 +225,8 @@ export function edited(opened: Opened, edit: Edit): EventRecord[] {
   const sameCount = rule?.count && rule.count === ruleOf(event)?.count;
   const rest = sameCount ? { rrule: formatRule({ ...rule, count: ruleOf(later)?.count ?? null }) } : {};
   const detached = edit.detached.filter((moved) => moved.date >= date);
-  const half = { event: { ...later, id: newId }, date };
+  const id = event.calendarId === null ? newId : `${originOf(event.id)}-${newId}`;
+  const half = { event: { ...later, id }, date };
   return [earlier, ...followed(half, { ...edit, changes: { ...changes, ...rest }, detached })];
 }
 

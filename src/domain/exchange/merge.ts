@@ -1,4 +1,6 @@
+import { ruleOf } from '../calendar/rule';
 import type { CivilDate } from '../dates';
+import { originOf, split } from '../events/series';
 import { newId } from '../ids';
 import type { CalendarRecord, EventRecord } from '../records/calendar';
 import { OWN_UID, blankEvent, type IncomingCalendar, type IncomingEvent, type Source } from './incoming';
@@ -65,6 +67,15 @@ function mergeEvent(was: Source, board: EventRecord, file: Source): { event: Eve
   return { event, clashed };
 }
 
+/** The same for the half of a series that "This and later ones" made. New extra dates go to the first half alone. */
+function mergeLaterHalf(was: Source, board: EventRecord, file: Source): ReturnType<typeof mergeEvent> {
+  const halfOf = (source: Source): Source => split({ event: blankEvent('', source, 0), date: board.date })[1];
+  const [before, half] = [halfOf(was), halfOf(file)];
+  const extraDates = half.extraDates.filter((date) => before.extraDates.includes(date));
+  const { event, clashed } = mergeEvent(before, board, { ...half, extraDates });
+  return { event, clashed: clashed || was.date !== file.date };
+}
+
 /** Finds each incoming event's entry: by key, or failing that by looks among the entries that are left. */
 function pairUp(incoming: readonly IncomingEvent[], entries: readonly Entry[]): Map<IncomingEvent, Entry> {
   const left = new Map(entries.map((entry) => [entry.key, entry]));
@@ -87,11 +98,8 @@ function pairUp(incoming: readonly IncomingEvent[], entries: readonly Entry[]): 
   return pairs;
 }
 
-/** A series' place on the board, for the occurrences that follow it in the file. `event` is absent once deleted. */
-interface Parent {
-  readonly event?: EventRecord;
-  readonly skippedHere: readonly CivilDate[];
-}
+/** The event that holds a date of a file's series. None if the family deleted or moved that occurrence. */
+type Parent = (date: CivilDate) => EventRecord | undefined;
 
 export function mergeCalendar({ incoming, calendar, entries, events, includeOld, now }: MergeInput): Merge {
   const merge: Merge = {
@@ -107,30 +115,39 @@ export function mergeCalendar({ incoming, calendar, entries, events, includeOld,
   const onBoard = new Map(events.map((event) => [event.id, event]));
   const pairs = pairUp(incoming.events, entries);
   const parents = new Map<string, Parent>();
+  const laterHalves = new Map<string, EventRecord[]>();
+  for (const event of events) {
+    const origin = originOf(event.id);
+    if (origin !== event.id && !laterHalves.get(origin)?.push(event)) laterHalves.set(origin, [event]);
+  }
 
   function update({ key, source }: IncomingEvent, entry: Entry): void {
-    const current = onBoard.get(entry.id);
-    if (!current) {
-      merge.deleted.push(source);
-      merge.entries.push({ key, id: entry.id, source });
-      parents.set(key, { skippedHere: [] });
-      return;
-    }
-    const { event, clashed } = mergeEvent(entry.source, current, source);
-    if (clashed) merge.kept.push(event);
-    if (event !== current) merge.changed.push({ ...event, updatedAt: now });
-    else if (!clashed) merge.unchanged++;
+    const first = onBoard.get(entry.id);
+    const stored = [...(first ? [first] : []), ...(laterHalves.get(entry.id) ?? [])];
+    if (stored.length === 0) merge.deleted.push(source);
+    const parts = stored.map((current) => {
+      const { event, clashed } = (current === first ? mergeEvent : mergeLaterHalf)(entry.source, current, source);
+      if (clashed) merge.kept.push(event);
+      if (event !== current) merge.changed.push({ ...event, updatedAt: now });
+      else if (!clashed) merge.unchanged++;
+      return event;
+    });
     // A date that the family skipped stays theirs, even if the file skips it for a while too.
-    const skippedHere = current.skippedDates.filter((date) => !entry.source.skippedDates.includes(date));
+    const skippedHere = stored
+      .flatMap((part) => part.skippedDates)
+      .filter((date) => !entry.source.skippedDates.includes(date));
     const skippedDates = source.skippedDates.filter((date) => !skippedHere.includes(date));
     merge.entries.push({ key, id: entry.id, source: { ...source, skippedDates } });
-    parents.set(key, { event, skippedHere });
+    const holds = (part: EventRecord, date: CivilDate): boolean =>
+      (part.id === entry.id || part.date <= date) &&
+      (part.rrule === source.rrule || date <= (ruleOf(part)?.until ?? date));
+    parents.set(key, (date) => (skippedHere.includes(date) ? undefined : parts.find((part) => holds(part, date))));
   }
 
   function add({ key, source, extras, series }: IncomingEvent): void {
     const parent = series && parents.get(series.key);
-    if (parent && (!parent.event || parent.skippedHere.includes(series.date))) return void merge.deleted.push(source);
-    const from = parent?.event;
+    const from = series && parent?.(series.date);
+    if (parent && !from) return void merge.deleted.push(source);
     const people = calendar.personId ? [calendar.personId] : [];
     const event: EventRecord = Object.assign(
       blankEvent(newId(), source, now),
@@ -140,7 +157,7 @@ export function mergeCalendar({ incoming, calendar, entries, events, includeOld,
     );
     merge.added.push(event);
     merge.entries.push({ key, id: event.id, source });
-    parents.set(key, { event, skippedHere: [] });
+    parents.set(key, () => event);
   }
 
   for (const event of incoming.events) {
@@ -160,6 +177,7 @@ export function mergeCalendar({ incoming, calendar, entries, events, includeOld,
   }
   const listed = new Set(merge.entries.map(({ id }) => id));
   for (const event of gone.size > 0 ? events : [])
-    if (gone.has(event.id) || (gone.has(event.seriesId ?? '') && !listed.has(event.id))) merge.removed.push(event);
+    if (gone.has(originOf(event.id)) || (gone.has(originOf(event.seriesId ?? '')) && !listed.has(event.id)))
+      merge.removed.push(event);
   return merge;
 }
