@@ -1,5 +1,5 @@
 import { ruleDays, ruleOf } from '../calendar/rule';
-import { addDays, addMonths, daysBetween, fromDay, minutesOf, partsOf, toDay } from '../dates';
+import { addDays, daysBetween, fromDay, minutesOf, partsOf, toDay } from '../dates';
 import type { CivilDate, WallTime } from '../dates';
 import { IMPORT_LIMITS } from '../exchange/incoming';
 import type { EventRecord } from '../records/calendar';
@@ -115,8 +115,9 @@ export function withStartTime(draft: EventDraft, startTime: WallTime): EventDraf
 /** A stored birthday's date lies decades back, so as an event it moves to the year in which it was opened. */
 export function withKind(draft: EventDraft, kind: EventDraft['kind'], dayOpened = draft.date): EventDraft {
   const color = draft.color === newDraft(draft.date, draft.kind).color ? newDraft(draft.date, kind).color : draft.color;
-  const years = kind === 'event' && draft.kind !== kind ? partsOf(dayOpened).year - partsOf(draft.date).year : 0;
-  const dated = withDate(draft, addMonths(draft.date, years * 12));
+  const { day, month } = partsOf(draft.date);
+  const { date } = birthdayFields(day, month, partsOf(dayOpened).year);
+  const dated = kind === 'event' && draft.kind !== kind ? withDate(draft, date) : draft;
   return { ...dated, kind, color };
 }
 

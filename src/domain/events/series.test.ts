@@ -5,6 +5,7 @@ import { anEvent } from '../../../test/records';
 import { occurrencesBetween } from '../calendar/occurrences';
 import { addDays } from '../dates';
 import { changesIn } from '../edits';
+import { birthdayFields } from './birthday';
 import { draftOf, withDate, withKind, withStartTime } from './drafts';
 import { deleteScopes, deleted, editScopes, edited } from './series';
 
@@ -174,6 +175,14 @@ test('a birthday made into an event keeps its day', () => {
   expect(edit(birthday, '2027-03-22', (draft) => withKind(draft, 'event', '2027-03-22'), 'all')).toMatchObject([
     { kind: 'event', date: '2027-03-22', rrule: 'FREQ=YEARLY', birthYear: null },
   ]);
+});
+
+test('29 February survives a change of type in a year that lacks it', () => {
+  const birthday = aBirthday('Leo', '2016-02-29', birthdayFields(29, 2, 2016));
+  const asEvent = (draft) => withKind(draft, 'event', '2027-02-28');
+  const events = edit(birthday, '2027-02-28', asEvent, 'all');
+  expect(days(events, '2028-12-31')).toBe('02-28 02-29');
+  expect(withKind(asEvent(draftOf(birthday, '2027-02-28', LONDON)), 'birthday').date).toMatch(/02-29$/);
 });
 
 test('only the choices that make sense are offered', () => {
