@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { SCHOOL } from '../test/calendarFiles';
+import { SCHOOL, ics, vevent } from '../test/calendarFiles';
 import { button, expect, test } from './support/board';
 
 async function pick(page, text) {
@@ -31,4 +31,15 @@ test('a calendar imported through Settings is stored, updates without duplicates
     'SUMMARY:Swimming',
     'SUMMARY:Zoo trip',
   ]);
+});
+
+test('going back to “A new calendar” drops the other calendar’s name', async ({ page, open }) => {
+  await open();
+  await button(page, /^Settings/).click();
+  await pick(page, SCHOOL);
+  await button(page, 'Import').click();
+  await pick(page, ics('X-WR-CALNAME:Bins', vevent('SUMMARY:Glass|DTSTART:20270401')));
+  await page.getByRole('radio', { name: 'Update of Oakfield School' }).click();
+  await page.getByRole('radio', { name: 'A new calendar' }).click();
+  await expect(page.getByRole('textbox', { name: 'Calendar name' })).toHaveValue('Bins');
 });

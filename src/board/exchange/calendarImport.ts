@@ -13,6 +13,8 @@ import { Calendars, checkName, type CalendarDraft } from './calendars';
 /** What to do with one calendar of a file. */
 export interface CalendarChoice extends CalendarDraft {
   readonly incoming: IncomingCalendar;
+  /** Its name and look as a new calendar. */
+  readonly fresh: CalendarDraft;
   readonly included: boolean;
   /** The calendar that it updates, or null to add a new one. */
   readonly targetId: string | null;
@@ -55,6 +57,7 @@ export class CalendarImport {
       const { name, color, personId } = best?.calendar ?? fresh;
       return {
         incoming,
+        fresh,
         name,
         color,
         personId,

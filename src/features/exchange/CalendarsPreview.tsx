@@ -89,7 +89,8 @@ const Settings = observer(function Settings({ choice, onChange }: Omit<PartProps
     return { value: id, label: say.asUpdate(namesakes > 0 ? `${name} (${namesakes + 1})` : name) };
   });
   function chooseTarget(targetId: string | null): void {
-    const { name, color, personId } = all.find(({ id }) => id === targetId) ?? choice;
+    if (targetId === choice.targetId) return;
+    const { name, color, personId } = all.find(({ id }) => id === targetId) ?? choice.fresh;
     onChange({ targetId, name, color, personId });
   }
   return (
