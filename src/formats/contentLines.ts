@@ -43,16 +43,18 @@ function* unfolded(bytes: string): Generator<[text: string, end: number]> {
   let line = '';
   let quoted: boolean | undefined;
   let softBreak = false;
+  let indented = false;
   for (let match = physical.exec(bytes); match; match = physical.exec(bytes)) {
     let part = match[0];
     const folded = part[0] === ' ' || part[0] === '\t';
     // Some hand-made feeds indent every line, but no fold is followed by a component's name.
     const boundary = (folded || softBreak) && /^\s*(BEGIN|END):V(CALENDAR|EVENT|CARD)\s*$/i.test(part);
-    if (boundary || !(folded || softBreak)) {
+    if (boundary && folded) indented = true;
+    if (boundary || !(folded || softBreak) || (indented && /^\s+[A-Z-]+[;:]/.test(part))) {
       yield [line, match.index];
       line = '';
       quoted = undefined;
-      if (boundary) part = part.trim();
+      part = part.trimStart();
     } else if (!softBreak) part = part.slice(1);
     softBreak = part.endsWith('=') && (quoted ??= isQuotedPrintable(line + part));
     line += softBreak ? part.slice(0, -1) : part;

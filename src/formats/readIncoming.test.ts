@@ -110,6 +110,15 @@ test('line ends, case, joined files and a fold inside a letter make no differenc
     expect(march(form)).toEqual(['01 Zoë']);
 });
 
+test.each(['\t', '    '])('a file with every line indented by %j reads as a clean one', (indent) => {
+  expect(march(SCHOOL.replace(/^(?=.)/gm, indent))).toEqual(march(SCHOOL));
+});
+
+test('contacts in a zip of calendars are named as left out', () => {
+  const zip = zipOf({ 'Bins.ics': ics(vevent(WEEKLY)), 'Takeout/All Contacts.vcf': CONTACTS });
+  expect(reasons(zip)).toEqual(['All Contacts zippedContacts']);
+});
+
 test('whatever is left out or altered is named', () => {
   const long = 'Long '.repeat(20).trim();
   const file = ics(

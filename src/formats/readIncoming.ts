@@ -82,5 +82,8 @@ export function* readIncoming(name: string, contents: Uint8Array, options: ReadO
   if (calendars.length > IMPORT_LIMITS.calendars) throw new RefusedFile('tooManyCalendars');
   if (calendars.reduce((sum, { events }) => sum + events.length, 0) > IMPORT_LIMITS.events)
     throw new RefusedFile('tooManyEvents');
+  for (const file of files)
+    if (/BEGIN:VCARD/i.test(file.bytes) && !calendarFiles.includes(file))
+      calendars[0]?.remarks.push({ title: file.name, reason: 'zippedContacts' });
   return { kind: 'calendars', calendars };
 }

@@ -41,6 +41,7 @@ export const LEFT_OUT = [
   'otherCalendar',
   'unmatchedZone',
   'tooManyDates',
+  'zippedContacts',
   'neverOccurs',
   'notAnEvent',
   'cancelled',

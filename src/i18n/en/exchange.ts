@@ -27,6 +27,7 @@ export const exchangeWords = {
     otherCalendar: 'It repeats by a lunar or other calendar',
     unmatchedZone: 'It repeats in a time zone that matches no real one',
     tooManyDates: `It has over ${count(LIMITS.dates, 'added or left-out date')}`,
+    zippedContacts: 'These are contacts. For their birthdays, unzip the file and import the .vcf by itself',
     neverOccurs: 'It has no occurrence left',
     notAnEvent: 'It is a task or a note, not an event',
     cancelled: 'It is cancelled',
