@@ -83,7 +83,7 @@ function RepeatDialog(props: RepeatFieldProps & { onClose: () => void }): ReactN
           </Columns>
         ) : (
           <Text size="label" tone="muted">
-            {say.imported}
+            {say.fixed}
           </Text>
         )}
       </View>

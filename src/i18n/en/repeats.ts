@@ -18,7 +18,7 @@ export const repeatWords = {
   endings: { never: 'Never', until: 'On a date', count: 'After a count' },
   lastDay: 'Last day',
   times: 'Times',
-  imported: 'This pattern came from another calendar. It stays as it is unless you choose a new one.',
+  fixed: 'This pattern cannot be adjusted here. It stays as it is unless you choose a new one.',
 };
 
 const listed = (items: readonly string[]): string =>
