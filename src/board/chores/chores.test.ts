@@ -6,6 +6,7 @@ import { draftOfChore, newChoreDraft } from '../../domain/chores/drafts';
 import { dueDays, whoseTurn } from '../../domain/chores/turns';
 import { addDays, daysFrom, toDay } from '../../domain/dates';
 import { Roster } from '../people/roster';
+import { RecentlyDeleted } from '../safety/recentlyDeleted';
 import { Chores } from './chores';
 import { Rota } from './rota';
 
@@ -86,6 +87,22 @@ describe('turns', () => {
     expect(turns(5, MONDAY)).toBe('Ana - Cat Ana Cat');
     await board.notices.notice.action.run();
     expect(turns(5, MONDAY)).toBe('Ana Ben Cat Ana Ben');
+  });
+
+  test.each([
+    ['ticked', ({ tick }) => tick('Cat')],
+    ['deleted', ({ chores, rota }) => chores.remove(rota.all[0])],
+  ])('someone who was removed comes back whole though their chore has been %s since', async (_name, since) => {
+    const home = await family();
+    const { board } = home;
+    await home.goTo('2027-03-10');
+    await board.get(Roster).remove(ben);
+    const bin = board.get(RecentlyDeleted);
+    const [entry] = await bin.entries();
+    expect((await since(home)).ok).toBe(true);
+    await bin.bringBack(entry);
+    expect(board.notices.notice.text).toBe('Brought back “Ben”.');
+    expect((await bin.entries()).map(({ name }) => name)).not.toContain('Ben');
   });
 
   test('adding someone leaves past turns alone, so a forgotten tick can still be made', async () => {

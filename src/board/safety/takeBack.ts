@@ -1,7 +1,7 @@
 import type { BinEntry } from '../../domain/records/safety';
 import { TABLES, type Change } from '../../domain/records/tables';
 import { obstructs, parentsOf } from '../../domain/safety/obstacles';
-import { firstChanges, isReversible, isSpent, keyOf, withoutChange } from '../../domain/safety/reversal';
+import { firstChanges, isRecount, isReversible, isSpent, keyOf, withoutChange } from '../../domain/safety/reversal';
 import { fitting, hasRules, type Full } from '../../domain/safety/room';
 import { joiningTwins } from '../../domain/safety/twins';
 import type { Board, Writes } from '../board';
@@ -42,7 +42,9 @@ export async function takeBack(
     }
   }
   if (taken.size === 0) return { code: 'overtaken' };
-  return due.filter((change) => !taken.has(keyOf(change)) || !isReversible(change, stored(change)));
+  return due.filter(
+    (change) => !isRecount(change) && !(taken.has(keyOf(change)) && isReversible(change, stored(change))),
+  );
 }
 
 /** Part of a plan: takes an entry back, unless a later one has to come back first. */
@@ -96,7 +98,7 @@ async function obstacle(
   later: readonly BinEntry[],
 ): Promise<BinEntry | null> {
   const stored = await storedFor(board, changes);
-  const stuck = changes.filter((change) => !isReversible(change, stored(change)));
+  const stuck = changes.filter((change) => !isRecount(change) && !isReversible(change, stored(change)));
   const returning = new Set(changes.filter(({ after }) => !after).map(keyOf));
   const missing = changes
     .flatMap(parentsOf)

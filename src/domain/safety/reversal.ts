@@ -1,3 +1,4 @@
+import type { Chore } from '../records/chores';
 import { sameRecord } from '../records/rows';
 import { TABLES, type AnyRecord, type Change, type TableName } from '../records/tables';
 import type { Timer } from '../records/timers';
@@ -41,6 +42,13 @@ export function withoutChange({ table, before, after }: Change, now: AnyRecord |
   const merged = { ...now, ...Object.fromEntries(fields) } as AnyRecord;
   return matches(merged) ? 'overtaken' : merged;
 }
+
+/** Removing a person also moves the day from which their chores' turns are counted, which takes nothing away. */
+export const isRecount = ({ table, before, after }: Change): boolean =>
+  table === 'chores' &&
+  before !== null &&
+  after !== null &&
+  sameRecord(table, { ...(before as Chore), turn: null }, { ...(after as Chore), turn: null });
 
 /** Whether taking a change back from a record as it is now would restore all that the change took away. */
 export function isReversible(change: Change, now: AnyRecord | null): boolean {
