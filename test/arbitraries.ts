@@ -51,21 +51,33 @@ export const anyRecord = (table) =>
 const namesDiffer = (records) =>
   new Set(records.map(({ id, name, label }) => matchKey(name ?? label ?? id))).size === records.length;
 
+/** No command leaves an event pointing at a calendar or a series that is not there. */
+const withoutOrphans = (board) => ({
+  ...board,
+  events: board.events.map((event) => ({
+    ...event,
+    calendarId: board.calendars.find(({ id }) => id === event.calendarId)?.id ?? null,
+    seriesId: board.events.find(({ id, seriesId }) => id === event.seriesId && !seriesId)?.id ?? null,
+  })),
+});
+
 /** Records for every family table, as `seed` takes them. */
 export const anyBoard = ({ minLength = 0 } = {}) =>
-  fc.record(
-    Object.fromEntries(
-      FAMILY_TABLES.map((table) => [
-        table,
-        fc
-          .uniqueArray(anyRecord(table).filter(isWorthKeeping(table)), {
-            selector: (record) => record.id,
-            ...(table === 'settings' ? { minLength: 1, maxLength: 1 } : { minLength, maxLength: 3 }),
-          })
-          .filter(namesDiffer),
-      ]),
-    ),
-  );
+  fc
+    .record(
+      Object.fromEntries(
+        FAMILY_TABLES.map((table) => [
+          table,
+          fc
+            .uniqueArray(anyRecord(table).filter(isWorthKeeping(table)), {
+              selector: (record) => record.id,
+              ...(table === 'settings' ? { minLength: 1, maxLength: 1 } : { minLength, maxLength: 3 }),
+            })
+            .filter(namesDiffer),
+        ]),
+      ),
+    )
+    .map(withoutOrphans);
 
 /** What the database itself holds for the family, in a form to compare. */
 export async function storedBoard(board, names = FAMILY_TABLES) {

@@ -165,6 +165,22 @@ test('an imported event waits for its calendar', async () => {
   expect([board.records.events.all, board.records.calendars.all]).toEqual([[trip], [school]]);
 });
 
+test('an event whose calendar and series were deleted for good comes back as the family’s own', async () => {
+  const school = aRecord('calendars', { name: 'School', color: 'blue', importedAt: 0 });
+  const series = anEvent({ calendarId: school.id, rrule: 'FREQ=WEEKLY' });
+  const moved = anEvent({ calendarId: school.id, seriesId: series.id });
+  const { board } = await boardWith({ calendars: [school], events: [series, moved] });
+  await discard(board, 'events', [moved]);
+  await discard(board, 'events', [series]);
+  await discard(board, 'calendars', [school]);
+  await board.get(RecentlyDeleted).forget((await entries(board)).slice(0, 2));
+  await bringBack(board);
+  expect([board.records.events.all, await names(board)]).toEqual([
+    [{ ...moved, calendarId: null, seriesId: null }],
+    [],
+  ]);
+});
+
 test('what could not come back with the rest stays in its entry', async () => {
   const [keys, twin] = [[aKey('Oat milk', 90), aKey('Tofu', 91)], aKey('OAT MILK', 92)];
   const { board } = await boardWith({ shortcutKeys: keys });

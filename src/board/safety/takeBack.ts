@@ -1,6 +1,6 @@
 import type { BinEntry } from '../../domain/records/safety';
 import { TABLES, type Change } from '../../domain/records/tables';
-import { obstructs, parentsOf } from '../../domain/safety/obstacles';
+import { obstructs, parentsOf, withoutParents, type Parent } from '../../domain/safety/obstacles';
 import { firstChanges, isRecount, isReversible, isSpent, keyOf, withoutChange } from '../../domain/safety/reversal';
 import { fitting, hasRules, type Full } from '../../domain/safety/room';
 import { joiningTwins } from '../../domain/safety/twins';
@@ -50,8 +50,12 @@ export async function takeBack(
 /** Part of a plan: takes an entry back, unless a later one has to come back first. */
 export function takeBackEntry(board: Board, listed: BinEntry, writes: Writes): Promise<Left> {
   return emptying(board, listed, writes, async (changes, later) => {
-    const by = await obstacle(board, changes, later);
-    return by ? { code: 'blocked', by } : takeBack(board, changes, writes);
+    const returning = new Set(changes.filter(({ after }) => !after).map(keyOf));
+    const missing = changes
+      .flatMap(parentsOf)
+      .filter((parent) => !board.records[parent.table].get(parent.id) && !returning.has(keyOf(parent)));
+    const by = await obstacle(board, changes, missing, later);
+    return by ? { code: 'blocked', by } : takeBack(board, withoutParents(changes, missing), writes);
   });
 }
 
@@ -95,14 +99,11 @@ async function emptying(
 async function obstacle(
   board: Board,
   changes: readonly Change[],
+  missing: readonly Parent[],
   later: readonly BinEntry[],
 ): Promise<BinEntry | null> {
   const stored = await storedFor(board, changes);
   const stuck = changes.filter((change) => !isRecount(change) && !isReversible(change, stored(change)));
-  const returning = new Set(changes.filter(({ after }) => !after).map(keyOf));
-  const missing = changes
-    .flatMap(parentsOf)
-    .filter((parent) => !board.records[parent.table].get(parent.id) && !returning.has(keyOf(parent)));
   if (stuck.length + missing.length === 0) return null;
   for (const entry of later) {
     // Reversing a whole restore is too much to ask, except to keep an event from being orphaned.

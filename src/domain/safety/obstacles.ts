@@ -17,6 +17,17 @@ export function parentsOf({ table, before, after }: Change): Parent[] {
   ];
 }
 
+/** The same changes, with each deleted event cut loose from parents that are gone for good. */
+export function withoutParents(changes: readonly Change[], gone: readonly Parent[]): Change[] {
+  const keys = new Set(gone.map(keyOf));
+  return changes.map((change) =>
+    parentsOf(change).reduce((loose, parent) => {
+      const link = parent.table === 'events' ? 'seriesId' : 'calendarId';
+      return keys.has(keyOf(parent)) ? { ...loose, before: { ...(loose.before as EventRecord), [link]: null } } : loose;
+    }, change),
+  );
+}
+
 /** Tells whether a later change is what left some changes stuck, or what deleted one of some parents. */
 export function obstructs(stuck: readonly Change[], missing: readonly Parent[]): (later: Change) => boolean {
   const changes = new Map(stuck.map((change) => [keyOf(change), change]));
