@@ -14,6 +14,7 @@ import { photoFiles } from '../../domain/records/photos';
 import { FAMILY_TABLES, SCHEMA_VERSION } from '../../domain/records/tables';
 import { isOver } from '../../domain/timers';
 import { FORMAT_VERSION } from '../../formats/backup/format';
+import { Album } from '../slideshow/album';
 import { PhotoSweep } from '../slideshow/sweep';
 import { Lock } from './lock';
 import { Pin } from './pin';
@@ -240,6 +241,38 @@ test.each([
   };
   await restore(target, bytes);
   expect(target.disk).toEqual(source.disk);
+});
+
+describe('a restore keeps its photos though another tab deletes them for good', () => {
+  async function twoTabs() {
+    const open = indexedDb.openStorage;
+    const home = await boardOf(family(), { open });
+    const [bytes, files] = [await backUp(home), new Map(home.disk)];
+    await home.board.get(Album).remove(...home.board.records.photos.all);
+    const other = await boardOf({}, { open, file: home.file });
+    Object.assign(other.fakes.photos, home.fakes.photos);
+    const bin = other.board.get(RecentlyDeleted);
+    return { home, other, bytes, files, deleteAll: async () => bin.forget(await bin.entries()) };
+  }
+
+  test('just before the records are stored', async () => {
+    const { home, bytes, files, deleteAll } = await twoTabs();
+    await choose(home, bytes);
+    const { commit } = home.board.data;
+    jest.spyOn(home.board.data, 'commit').mockImplementationOnce((plan) => deleteAll().then(() => commit(plan)));
+    await home.backup.restore();
+    expect(home.disk).toEqual(files);
+  });
+
+  test('and is slow to finish', async () => {
+    const { home, other, bytes, files, deleteAll } = await twoTabs();
+    const { remove } = other.fakes.photos;
+    jest
+      .spyOn(other.fakes.photos, 'remove')
+      .mockImplementationOnce((name) => remove(name).then(() => restore(home, bytes)));
+    await deleteAll();
+    expect(home.disk).toEqual(files);
+  });
 });
 
 const cancelHalfWay = (backup, work) =>

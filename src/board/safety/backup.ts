@@ -108,6 +108,8 @@ export class Backup {
         const deed = { name: say.earlierBoard, table: 'settings', message: say.restored, wholeBoard: true } as const;
         const outcome = await board.get(Bin).undoable<never>(deed, (writes) => replaceRecords(board, records, writes));
         restored = outcome.ok;
+        // The board is restored even if this fails, and Photos marks what is unavailable.
+        if (restored) await copies.replenish().catch(() => {});
         if (outcome.ok && outcome.changes.length === 0) board.notices.say(say.alreadyEqual);
       } finally {
         if (!restored) await copies.remove();

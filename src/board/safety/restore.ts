@@ -42,13 +42,17 @@ export class PhotoCopies {
       names.set(photo.localUri, localUri);
       placed.push({ ...photo, localUri });
     }
-    // The sweep of another tab knows nothing of this restore.
+    await this.replenish();
+    return placed;
+  }
+
+  /** Stores again whatever has gone. Another tab knows nothing of this restore until its records are stored. */
+  async replenish(): Promise<void> {
     const present = new Set(await this.storage.list());
     for (const [name, source] of this.sources) {
       const bytes = present.has(name) ? null : await this.backup.readPhoto(source);
       if (bytes) await this.storage.write(name, bytes);
     }
-    return placed;
   }
 
   /** After a restore that did not happen. The photo sweep takes whatever this misses. */

@@ -1,7 +1,9 @@
+import 'fake-indexeddb/auto';
 import { boardOf, reopened } from '../../../test/backups';
 import { seed } from '../../../test/board';
 import { aRecord } from '../../../test/records';
 import { runFor } from '../../../test/runFor';
+import { openStorage } from '../../data/storage.web';
 import { MINUTE_MS } from '../../domain/dates';
 import { RecentlyDeleted } from '../safety/recentlyDeleted';
 import { Album } from './album';
@@ -27,6 +29,19 @@ test('deleting for good frees files at once, but none that is in use or awaits i
   home.disk.set('arriving.jpg', Uint8Array.of(1));
   await home.bin.forget(home.entries);
   expect([pictures(home), home.disk.has('thumb-a.jpg')]).toEqual([['b.jpg', 'c.jpg', 'arriving.jpg'], false]);
+});
+
+test('a photo keeps its files though another tab brings it back in the middle of the check', async () => {
+  const { board, file, disk } = await boardOf({ photos: [a] }, { open: openStorage });
+  await board.get(Album).remove(a);
+  const bin = (await boardOf({}, { open: openStorage, file })).board.get(RecentlyDeleted);
+  const { readCold } = board.data;
+  jest.spyOn(board.data, 'readCold').mockImplementation(async (table, where) => {
+    if (table === 'binEntries') await bin.bringBack((await bin.entries())[0]);
+    return readCold(table, where);
+  });
+  await board.get(PhotoSweep).release([...disk.keys()]);
+  expect(disk.size).toBe(2);
 });
 
 test('files that the snapshot may need stay, and go within minutes of a later start', async () => {

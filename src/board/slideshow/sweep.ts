@@ -37,6 +37,7 @@ export class PhotoSweep {
     const { data } = board;
     const unused = new Set(names);
     const keep = (files: readonly string[]): void => files.forEach((name) => unused.delete(name));
+    const keepStored = async (): Promise<void> => keep((await data.readCold('photos')).flatMap(photoFiles));
     keep(board.records.photos.all.flatMap(photoFiles));
     if (unused.size === 0) return [];
     // Inside the writer, so that no photo moves between the board and Recently deleted meanwhile.
@@ -45,22 +46,24 @@ export class PhotoSweep {
       const unreadable = data.unreadable() > 0 ? await (await data.repair()).unreadableRows() : [];
       if (unreadable.some(({ table }) => table === 'photos')) throw new Error('A photo’s record could not be read');
       // The mirror can be behind another tab.
-      keep((await data.readCold('photos')).flatMap(photoFiles));
+      await keepStored();
       for (const entry of await entriesOf(board)) {
         const changes = entry.tables.includes('photos') ? await changesOf(board, entry) : [];
         if (!changes) throw new Error('An entry of Recently deleted could not be read');
         keep(filesIn(changes));
       }
+      // That tab has a writer of its own, and can have brought a photo back meanwhile.
+      await keepStored();
     });
     return [...unused];
   }
 
+  /** All are asked for together: one by one, the last would go long after it was found unused. */
   private async remove(names: readonly string[]): Promise<void> {
-    for (const name of names) {
-      const photos = await this.board.capability('photos');
-      this.beSure();
-      await photos.remove(name);
-    }
+    if (names.length === 0) return;
+    const photos = await this.board.capability('photos');
+    this.beSure();
+    await Promise.all(names.map((name) => photos.remove(name)));
   }
 
   private beSure(): void {
