@@ -32,7 +32,7 @@ export interface Manifest {
 
 export type BoardRecords = ReadonlyMap<TableName, readonly AnyRecord[]>;
 
-export type BackupFault = 'foreign' | 'damaged' | 'tooLarge' | 'newer';
+export type BackupFault = 'foreign' | 'damaged' | 'repacked' | 'tooLarge' | 'newer';
 
 export class BackupError extends Error {
   constructor(readonly fault: BackupFault) {

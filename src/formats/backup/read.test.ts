@@ -92,6 +92,16 @@ test.each([
   expect(await judged(new Uint8Array(bytes))).toBe(fault);
 });
 
+test.each([
+  ['a password', (bytes, entry) => bytes.writeUInt16LE(1, entry + 8)],
+  ['bzip2', (bytes, entry) => bytes.writeUInt16LE(12, entry + 10)],
+  ['Zip64', (bytes) => bytes.writeUInt32LE(0xffffffff, bytes.length - 6)],
+])('a backup zipped again with %s is not called damaged', async (_name, mark) => {
+  const bytes = Buffer.from(await withFiles({}));
+  mark(bytes, bytes.lastIndexOf('manifest.json') - 46);
+  expect(await judged(new Uint8Array(bytes))).toBe('repacked');
+});
+
 test('an oversized file is refused without being read', async () => {
   const read = jest.fn();
   expect(await judged(null, { size: LIMITS.file + 1, read })).toBe('tooLarge');

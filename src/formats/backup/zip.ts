@@ -10,6 +10,7 @@ export interface Source {
 }
 
 export interface Entry {
+  readonly encrypted: boolean;
   readonly method: number;
   readonly crc: number;
   readonly packedSize: number;
@@ -22,6 +23,8 @@ const CENTRAL = { signature: 0x02014b50, length: 46 };
 const END = { signature: 0x06054b50, length: 22, longestComment: 0xffff };
 const STORED = 0;
 const DEFLATED = 8;
+/** Stands for an offset that only a Zip64 record holds. */
+const ZIP64 = 0xffffffff;
 const LARGEST_DIRECTORY = 8_000_000;
 /** Deflate expands about a thousandfold at most, so one such piece of a bomb is 16 MB. */
 const INFLATE_STEP = 16_384;
@@ -42,8 +45,10 @@ async function directoryOf(source: Source): Promise<Uint8Array> {
   for (let at = length - END.length; at >= 0; at--) {
     if (tail.getUint32(at, true) !== END.signature) continue;
     const size = tail.getUint32(at + 12, true);
+    const offset = tail.getUint32(at + 16, true);
+    if (offset === ZIP64) throw new BackupError('repacked');
     if (size > LARGEST_DIRECTORY) throw new BackupError('damaged');
-    return exactly(source, tail.getUint32(at + 16, true), size);
+    return exactly(source, offset, size);
   }
   const beginsAsZip = viewOf(await exactly(source, 0, 4)).getUint32(0, true) === LOCAL.signature;
   throw new BackupError(beginsAsZip ? 'damaged' : 'foreign');
@@ -59,6 +64,7 @@ export async function entriesOf(source: Source): Promise<Map<string, Entry>> {
     if (name > bytes.length || view.getUint32(at, true) !== CENTRAL.signature) throw new BackupError('damaged');
     const nameEnd = name + view.getUint16(at + 28, true);
     entries.set(strFromU8(bytes.subarray(name, nameEnd), true).replace(/\\/g, '/'), {
+      encrypted: view.getUint8(at + 8) % 2 === 1,
       method: view.getUint16(at + 10, true),
       crc: view.getUint32(at + 16, true),
       packedSize: view.getUint32(at + 20, true),
@@ -98,9 +104,10 @@ function crcOf(bytes: Uint8Array): number {
 /** An entry's bytes, checked against its size and checksum. The caller limits `entry.size`. */
 export async function contentsOf(source: Source, entry: Entry): Promise<Uint8Array> {
   const { method, packedSize, size, offset } = entry;
+  if (entry.encrypted || (method !== STORED && method !== DEFLATED)) throw new BackupError('repacked');
   const header = viewOf(await exactly(source, offset, LOCAL.length));
   // Deflating what does not shrink adds a little, and never this much.
-  const plausible = packedSize <= size * 1.2 + 1024 && (method === STORED || method === DEFLATED);
+  const plausible = packedSize <= size * 1.2 + 1024;
   if (!plausible || header.getUint32(0, true) !== LOCAL.signature) throw new BackupError('damaged');
   const start = offset + LOCAL.length + header.getUint16(26, true) + header.getUint16(28, true);
   const packed = await exactly(source, start, packedSize);

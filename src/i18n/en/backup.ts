@@ -56,6 +56,8 @@ export const backupWords = {
   faults: {
     foreign: 'That file is not a backup of this board. Choose the zip that “Back up now” made.',
     damaged: 'That backup is damaged or incomplete. Copy it to this device again, or choose another one.',
+    repacked:
+      'That zip has a password, or is packed in a way that the board cannot read. Choose the one that “Back up now” made.',
     tooLarge: 'That file holds more than a board can. A backup is at most 2 GB.',
     newer: 'That backup was made by a newer version. Update the app, then try again.',
     device: 'A file could not be read or written. Check that this device has free space, then try again.',
