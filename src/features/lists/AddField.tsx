@@ -1,11 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useDraft } from '../../board/context';
 import { words } from '../../i18n/en/common';
 import { Row } from '../../ui/Box';
 import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/TextField';
 import { useTheme } from '../../ui/theme';
+import { useTyped } from './useTyped';
 
 /** Answers whether the text was stored. */
 type Store = (text: string) => Promise<boolean>;
@@ -25,26 +26,28 @@ const MOST_ROWS = 4;
 
 export function AddField({ label, problem, onType, onAdd, several, children }: AddFieldProps): ReactNode {
   const { fonts, target } = useTheme();
-  const [text, setText] = useState('');
+  const { text, latest, hear, empty, replace } = useTyped();
   const sending = useRef({ count: 0, refused: [] as string[] });
   useDraft(text.trim() !== '');
 
   /** Empties the field at once, since the next item is often begun before this one is stored. */
-  async function send(store: Store, sent = text): Promise<void> {
+  async function send(store: Store): Promise<void> {
+    const sent = latest();
     const queue = sending.current;
     if (sent === '' && queue.count > 0) return;
-    setText('');
+    empty();
     queue.count++;
     if (!(await store(sent))) queue.refused.push(sent);
     if (--queue.count > 0 || queue.refused.length === 0) return;
     const refused = queue.refused.splice(0);
-    setText((since) => [...refused, since].filter(Boolean).join(several ? '\n' : ', '));
+    replace([...refused, latest()].filter(Boolean).join(several ? '\n' : ', '));
   }
-  function type(next: string): void {
-    setText(next);
+  function type(reported: string): void {
+    const before = latest();
+    const next = hear(reported);
     onType();
     // Enter submits, so a first line break can only have been pasted.
-    if (next.trim().includes('\n') && !text.includes('\n')) void send(onAdd, next);
+    if (next.trim().includes('\n') && !before.includes('\n')) void send(onAdd);
   }
 
   // A one-line field would turn pasted line breaks into spaces, so this is a text area as high as its lines.

@@ -1,4 +1,4 @@
-import { fireEvent } from '@testing-library/react-native';
+import { act, fireEvent } from '@testing-library/react-native';
 import Sqlite from 'better-sqlite3';
 import { control, maybe, openApp, press, screen, tap, type, wait } from '../../../test/app';
 import { aPerson, aRecord, anItem } from '../../../test/records';
@@ -81,6 +81,44 @@ describe('typing on before an item is stored', () => {
     const items = board.records.listItems.all.map(({ text, quantity }) => `${text} ×${quantity}`);
     expect(items.sort()).toEqual(['eggs ×2', 'jam ×1', 'milk ×1']);
     expect(screen.queryByText(/^Enter /)).toBeNull();
+  });
+
+  const stored = (board) => board.records.listItems.all.map(({ text, quantity }) => `${text} ×${quantity}`).sort();
+
+  // A native field ignores new text from JavaScript while any of its own key presses are still on their way there.
+  test.each([
+    ['typed', ['milk', '\n', 'milke', 'milkegg', '\n', 'milkeggj', 'jam', '\n']],
+    ['typed, when the field catches up for a moment', ['milk', '\n', 'milkegg', '\n', 'eggjam', '\n']],
+    ['pasted', ['milk\negg', 'milk\neggj', 'jam', '\n']],
+  ])('a field that was not emptied in time doubles nothing %s', async (_name, events) => {
+    const { board } = await openShopping();
+    for (const text of events) {
+      if (text === '\n') enter();
+      else fireEvent.changeText(field(), text);
+    }
+    await wait(100);
+    expect(stored(board)).toEqual(['egg ×1', 'jam ×1', 'milk ×1']);
+  });
+
+  test('a whole word that later begins like the last item stays whole', async () => {
+    const { board } = await openShopping();
+    for (const word of ['milk', 'milkshake']) {
+      typeOn(word);
+      enter();
+      await wait(1000);
+    }
+    expect(stored(board)).toEqual(['milk ×1', 'milkshake ×1']);
+  });
+
+  test('keeps letters that arrive together with Enter', async () => {
+    const { board } = await openShopping();
+    typeOn('mil');
+    act(() => {
+      typeOn('k');
+      enter();
+    });
+    await wait(100);
+    expect(stored(board)).toEqual(['milk ×1']);
   });
 
   test('gives back what was refused, above what has been typed since', async () => {
