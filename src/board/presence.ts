@@ -36,7 +36,11 @@ export class Presence {
     board.onClose(
       reaction(
         () => board.clock.foreground,
-        () => this.touch(),
+        () => {
+          this.touch();
+          // On iOS the waiting timeout is a wall-clock date, and the clock may have been put back meanwhile.
+          this.check();
+        },
       ),
     );
     board.onClose(() => clearTimeout(this.timeout));
