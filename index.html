@@ -17,7 +17,6 @@
         margin: 0;
         overflow: hidden;
         overscroll-behavior: none;
-        touch-action: manipulation;
         -webkit-tap-highlight-color: transparent;
         -webkit-touch-callout: none;
       }
@@ -25,9 +24,14 @@
         display: flex;
         flex-direction: column;
       }
-      /* Controls inside a pager would otherwise hand a sideways swipe to the browser. */
-      .pager * {
-        touch-action: pan-y !important;
+      /* A browser takes a sideways swipe, or the wipe of a cloth, for Back. Each scroller has to say so anew. */
+      * {
+        touch-action: pan-y pinch-zoom;
+      }
+      input,
+      #sideways,
+      #sideways * {
+        touch-action: manipulation;
       }
       .icon {
         flex-shrink: 0;

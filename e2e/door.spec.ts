@@ -2,6 +2,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { button, expect, goHome, homeShows, test } from './support/board';
 import { launchOptions } from './support/browser';
+import { drag } from './support/finger';
 
 // Ten frames a second: the camera warms up, sees a dim room, and after eight seconds a bright light.
 const levels = Array.from({ length: 200 }, (_, frame) => (frame < 80 ? 16 + Math.min(frame, 10) * 5 : 220));
@@ -63,24 +64,17 @@ test.describe('with a finger', () => {
     const sensitivity = button(page, /Sensitivity/i)
       .first()
       .locator('..');
-    const session = await page.context().newCDPSession(page);
-    const touch = (type, ...touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
     /** From one share of the slider's width to another, while moving `down`. */
-    async function drag(from, to, down) {
+    async function slide(from, to, down) {
       await below.evaluate((element) => element.scrollIntoView({ block: 'center' }));
       const { x, y, width } = await below.boundingBox();
-      const at = (share) => ({ x: x + width * (from + (to - from) * share), y: y - 40 + down * share });
-      await touch('touchStart', at(0));
-      for (let step = 1; step <= 10; step++) await touch('touchMove', at(step / 10));
-      await page.waitForTimeout(200);
-      await touch('touchEnd');
-      await page.waitForTimeout(300);
+      await drag(page, { x: x + width * from, y: y - 40 }, { x: x + width * to, y: y - 40 + down });
     }
-    await drag(0.25, 0.25, 0);
+    await slide(0.25, 0.25, 0);
     await expect(sensitivity).toContainText('3');
-    await drag(0.25, 0.75, 20);
+    await slide(0.25, 0.75, 20);
     await expect(sensitivity).toContainText('8');
-    await drag(0.15, 0.15, 200);
+    await slide(0.15, 0.15, 200);
     await expect(sensitivity).toContainText('8', { timeout: 1000 });
   });
 });

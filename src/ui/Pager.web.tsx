@@ -11,7 +11,6 @@ const FRAME: CSSProperties = {
   minHeight: 0,
   position: 'relative',
   overflow: 'hidden',
-  touchAction: 'pan-y',
   userSelect: 'none',
 };
 const PAGE: CSSProperties = { ...COLUMN, position: 'absolute', top: 0, width: '100%', height: '100%' };
@@ -48,7 +47,6 @@ export function Pager({ page, onChange, renderPage }: PagerProps): ReactNode {
   return (
     <div
       style={FRAME}
-      className="pager"
       onPointerDown={({ clientX, clientY }) => {
         start.current = { x: clientX, y: clientY };
         dragged.current = false;

@@ -42,7 +42,7 @@ const styles = create({
   text$raw: { ...BOX, font: '14px System', border: '0 solid', whiteSpace: 'pre-wrap', overflowWrap: 'break-word' },
   oneLine: { maxWidth: '100%', overflow: 'hidden', textOverflow: 'ellipsis', whiteSpace: 'nowrap' },
   lines: { maxWidth: '100%', overflow: 'hidden', display: '-webkit-box', WebkitBoxOrient: 'vertical' },
-  enabled: { cursor: 'pointer', touchAction: 'manipulation' },
+  enabled: { cursor: 'pointer' },
 });
 
 export function View(props: ViewProps): ReactNode {

@@ -9,8 +9,6 @@ import { Stepper, Toggle } from '../../ui/rows';
 import { themedStyles } from '../../ui/theme';
 
 const STEPS = Array.from({ length: 10 }, (_, index) => index + 1);
-/** A browser would take a slide to the right as "back", and leave the board. React Native has no such style. */
-const KEEPS_SIDEWAYS: object = { touchAction: 'pan-y' };
 /** A finger that moves less than this has tapped. */
 const SLOP = 10;
 
@@ -42,7 +40,7 @@ export const Tuning = observer(function Tuning(): ReactNode {
       />
       <View
         aria-hidden
-        style={[styles.slider, KEEPS_SIDEWAYS]}
+        style={styles.slider}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         onStartShouldSetResponder={() => true}
         onResponderGrant={({ nativeEvent }) => void (start.current = { x: nativeEvent.pageX, y: nativeEvent.pageY })}

@@ -31,6 +31,8 @@ export const Suggestions = observer(function Suggestions({ typed, onPick }: Sugg
     found.length > 0 && (
       <ScrollView
         horizontal
+        // In a browser, only what has this name scrolls sideways.
+        id="sideways"
         role="group"
         aria-label={say.suggestions}
         keyboardShouldPersistTaps="always"
