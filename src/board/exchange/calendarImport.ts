@@ -44,7 +44,7 @@ export class CalendarImport {
     );
     return this.calendars.map((incoming) => {
       const [best] = free
-        .map(({ calendar, ledger }) => ({ calendar, score: kinship(incoming, ledger) }))
+        .map(({ calendar, ledger }) => ({ calendar, score: kinship(incoming, ledger, this.board.clock.today) }))
         .filter(({ score }) => score > 0)
         .sort((a, b) => b.score - a.score);
       free = free.filter(({ calendar }) => calendar !== best?.calendar);

@@ -149,6 +149,15 @@ test('new UIDs make no duplicates, an unreadable event stays, and a namesake is 
   expect([board.get(Calendars).all.length, titles().length]).toEqual([2, 4]);
 });
 
+test('one event shared from an imported calendar does not replace the rest of it', async () => {
+  const { bringIn, titles } = await open();
+  const matches = [1, 2, 3, 4, 5].map((day) => vevent(`UID:${day}|SUMMARY:Match ${day}|DTSTART:2027040${day}`));
+  await bringIn(ics('X-WR-CALNAME:Football', ...matches));
+  expect(await bringIn(ics('X-WR-CALNAME:Football', matches[0]))).toMatchObject({ removed: [] });
+  expect(titles()).toEqual(expect.arrayContaining(['Match 2', 'Match 5']));
+  expect((await bringIn(ics('X-WR-CALNAME:Football', ...matches.slice(1, 4)))).removed).toHaveLength(2);
+});
+
 test('a cancelled or refused file changes nothing', async () => {
   const { board, fakes, importer, read, titles } = await open();
   const file = {

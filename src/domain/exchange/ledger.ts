@@ -1,4 +1,4 @@
-import { isDate } from '../dates';
+import { isDate, type CivilDate } from '../dates';
 import { isId } from '../ids';
 import { calendarTables, type LedgerPage } from '../records/calendar';
 import { SOURCE_DEFAULTS, type IncomingCalendar, type Source } from './incoming';
@@ -70,9 +70,10 @@ export const likeness = ({ title, date, startTime }: Source): string => `${date}
 
 /**
  * How surely a file is a newer copy of an imported calendar; 0 if it is not. Two parents' calendars may share a name
- * and a few invitations, and mistaking one for the other would remove events, so it takes more than that.
+ * and a few invitations, and mistaking one for the other would remove events, so it takes more than that. For
+ * the same reason an excerpt, such as one shared event, is not a newer copy.
  */
-export function kinship(incoming: IncomingCalendar, ledger: Ledger): number {
+export function kinship(incoming: IncomingCalendar, ledger: Ledger, today: CivilDate): number {
   const byKey = new Map(ledger.entries.map(({ key, source }) => [key, source]));
   const alike = new Set(ledger.entries.map(({ source }) => likeness(source)));
   let shared = 0;
@@ -83,6 +84,8 @@ export function kinship(incoming: IncomingCalendar, ledger: Ledger): number {
     if (same) shared++;
     if (same || !old) offered++;
   }
+  const toCome = ledger.entries.filter(({ source }) => source.date >= today).length;
+  if (offered < toCome / 2) return 0;
   const sizes = [offered, ledger.entries.length];
   const enough = ledger.sourceName === incoming.name ? Math.min(...sizes) / 4 : Math.max(...sizes) / 2;
   return shared > enough ? shared : 0;
