@@ -275,6 +275,23 @@ describe('a restore keeps its photos though another tab deletes them for good', 
   });
 });
 
+test('a cancelled restore leaves the photos that another tab has restored meanwhile', async () => {
+  const source = await boardOf(family());
+  const bytes = await backUp(source);
+  const open = indexedDb.openStorage;
+  const slow = await boardOf({}, { open });
+  const other = await boardOf({}, { open, file: slow.file });
+  Object.assign(other.fakes.photos, slow.fakes.photos);
+  jest.spyOn(slow.fakes.photos, 'write').mockImplementationOnce(async (...file) => {
+    await other.fakes.photos.write(...file);
+    await restore(other, bytes);
+    slow.backup.cancel();
+  });
+  await choose(slow, bytes);
+  await slow.backup.restore();
+  expect(slow.disk).toEqual(source.disk);
+});
+
 const cancelHalfWay = (backup, work) =>
   reaction(
     () => backup.state?.work === work && backup.state.percent >= 50,
@@ -300,7 +317,7 @@ test.each([
   ],
   [
     'short of room for the records',
-    ({ board }) => jest.spyOn(board.data, 'commit').mockRejectedValue(new Error('full')),
+    ({ board }) => jest.spyOn(board.data, 'commit').mockRejectedValueOnce(new Error('full')),
   ],
 ])('a restore that is %s changes nothing', async (_name, arrange) => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});

@@ -112,8 +112,9 @@ export class Backup {
         if (restored) await copies.replenish().catch(() => {});
         if (outcome.ok && outcome.changes.length === 0) board.notices.say(say.alreadyEqual);
       } finally {
-        if (!restored) await copies.remove();
         sweep.restoring = false;
+        // Another tab may be using the copies by now. A later sweep takes whatever this misses.
+        if (!restored) await sweep.release(copies.written).catch(() => {});
       }
       return null;
     });

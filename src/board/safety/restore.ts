@@ -22,7 +22,7 @@ const sameBytes = (a: Uint8Array, b: Uint8Array): boolean =>
 
 /** Stores a backup's photo files beside the board's own, which stay as they are for Undo. */
 export class PhotoCopies {
-  private readonly written: string[] = [];
+  readonly written: string[] = [];
   /** For each file that the restored board needs: its name in the backup. */
   private readonly sources = new Map<string, string>();
 
@@ -53,11 +53,6 @@ export class PhotoCopies {
       const bytes = present.has(name) ? null : await this.backup.readPhoto(source);
       if (bytes) await this.storage.write(name, bytes);
     }
-  }
-
-  /** After a restore that did not happen. The photo sweep takes whatever this misses. */
-  async remove(): Promise<void> {
-    for (const name of this.written) await this.storage.remove(name).catch(() => {});
   }
 
   private async place(photo: Photo): Promise<string> {
