@@ -106,14 +106,16 @@ export function EventEditor({ params }: ScreenProps<'EventEditor'>): ReactNode {
               problem={problemWith('title', refused)}
               onChange={(title) => onChange({ title })}
             />
-            <Choice
-              label={say.kind}
-              options={KINDS}
-              value={kind}
-              onChange={(next) => onChange(withKind(draft, next, opened?.date))}
-            />
-            <WhoField {...fields} />
-            <ColorPicker value={draft.color} onChange={(color) => onChange({ color })} />
+            <Later>
+              <Choice
+                label={say.kind}
+                options={KINDS}
+                value={kind}
+                onChange={(next) => onChange(withKind(draft, next, opened?.date))}
+              />
+              <WhoField {...fields} />
+              <ColorPicker value={draft.color} onChange={(color) => onChange({ color })} />
+            </Later>
           </Card>
           <Later>{twoColumns && details}</Later>
         </>
