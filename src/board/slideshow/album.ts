@@ -70,9 +70,18 @@ export class Album {
           addedAt: board.clock.now(),
         }),
       );
-      if (!stored.ok) return;
+      if (!stored.ok || (await this.replenish(file, localUri)) === 'failed') return;
     }
     if (skipped.length > 0) board.notices.warn(say.skipped(skipped));
+  }
+
+  /** A tab can be frozen between a file and its record for so long that another tab sweeps the file away. */
+  private replenish(file: PickedPhoto, localUri: string): Promise<unknown> {
+    return this.board.use('photos', async (photos) => {
+      const picture = await photos.open(localUri, false);
+      if (picture) picture.release();
+      else await file.keepAs(localUri);
+    });
   }
 
   private report(progress: Album['progress']): void {

@@ -1,6 +1,6 @@
 import 'fake-indexeddb/auto';
 import { boardOf, reopened } from '../../../test/backups';
-import { seed } from '../../../test/board';
+import { seed, testBoard } from '../../../test/board';
 import { aRecord } from '../../../test/records';
 import { runFor } from '../../../test/runFor';
 import { openStorage } from '../../data/storage.web';
@@ -42,6 +42,20 @@ test('a photo keeps its files though another tab brings it back in the middle of
   });
   await board.get(PhotoSweep).release([...disk.keys()]);
   expect(disk.size).toBe(2);
+});
+
+test('a new photo has its file though another tab sweeps while this one is frozen', async () => {
+  const { board, file, fakes } = await testBoard({ open: openStorage });
+  const other = await testBoard({ open: openStorage, file });
+  const { state } = fakes.photos;
+  other.fakes.photos.state.files = state.files;
+  state.picks = ['beach.jpg'];
+  jest.spyOn(board, 'commit').mockImplementationOnce(async (plan) => {
+    for (let round = 0; round < 2; round++) await other.board.get(PhotoSweep).sweep();
+    return board.commit(plan);
+  });
+  await board.get(Album).add();
+  expect([...state.files.keys()]).toEqual([board.records.photos.all[0].localUri]);
 });
 
 test('files that the snapshot may need stay, and go within minutes of a later start', async () => {
