@@ -132,6 +132,49 @@ describe('after two restores', () => {
   });
 });
 
+describe('an event that loses its series and calendar to a step back', () => {
+  const calendars = [aRecord('calendars', { id: 'school', name: 'School', color: 'blue', importedAt: 0 })];
+  const series = anEvent({ id: 'swim', rrule: 'FREQ=WEEKLY', calendarId: 'school' });
+  const moved = anEvent({ id: 'moved', date: '2027-03-18', seriesId: 'swim', calendarId: 'school' });
+  const alone = { ...moved, seriesId: null, calendarId: null };
+  async function goBack({ board }) {
+    const bin = board.get(RecentlyDeleted);
+    await bin.bringBack((await bin.entries())[0]);
+  }
+  async function addedAfterRestore() {
+    const home = await boardOf({});
+    await restore(home, await backUp(await boardOf({ calendars, events: [series] })));
+    await seed(home.board, { events: [moved] });
+    return home;
+  }
+
+  test('stands alone after Undo', async () => {
+    const { board } = await addedAfterRestore();
+    await board.notices.notice.action.run();
+    expect(board.records.events.all).toEqual([alone]);
+  });
+
+  test('stands alone after going back, and rejoins them when that is reversed', async () => {
+    const home = await addedAfterRestore();
+    const before = await storedBoard(home.board);
+    await goBack(home);
+    expect(home.board.records.events.all).toEqual([alone]);
+    await goBack(home);
+    expect(await storedBoard(home.board)).toEqual(before);
+  });
+
+  test('comes back alone if they were deleted since', async () => {
+    const home = await boardOf({ calendars, events: [series, moved] });
+    await restore(home, await backUp(await boardOf({ calendars, events: [series] })));
+    await home.board.commit((writes) => {
+      writes.remove('events', 'swim');
+      writes.remove('calendars', 'school');
+    });
+    await goBack(home);
+    expect(home.board.records.events.all).toEqual([alone]);
+  });
+});
+
 test('neither a restore nor going back brings a timer that ended long ago', async () => {
   const timer = (label, fields) =>
     aRecord('timers', { label, durationSec: 60, remainingSec: 60, state: 'running', createdAt: 0, ...fields });

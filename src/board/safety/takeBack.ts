@@ -1,6 +1,6 @@
 import type { BinEntry } from '../../domain/records/safety';
 import { TABLES, type Change } from '../../domain/records/tables';
-import { obstructs, parentsOf, withoutParents, type Parent } from '../../domain/safety/obstacles';
+import { cutLoose, obstructs, parentsOf, type Parent } from '../../domain/safety/obstacles';
 import { firstChanges, isRecount, isReversible, isSpent, keyOf, withoutChange } from '../../domain/safety/reversal';
 import { fitting, hasRules, type Full } from '../../domain/safety/room';
 import { joiningTwins } from '../../domain/safety/twins';
@@ -14,6 +14,8 @@ export type Refusal = Full | { code: 'gone' | 'overtaken' | 'unreadable' } | { c
 export type Left = Change[] | Refusal;
 
 const isFamilys = ({ table }: Change): boolean => !TABLES[table].local;
+
+const isStored = (board: Board, { table, id }: Parent): boolean => !!board.records[table].get(id);
 
 /** Part of a plan: takes changes back. Later edits win, unless they are overruled. */
 export async function takeBack(
@@ -42,6 +44,8 @@ export async function takeBack(
     }
   }
   if (taken.size === 0) return { code: 'overtaken' };
+  for (const event of cutLoose(board.records.events.all, writes.changes(), (parent) => isStored(board, parent)))
+    writes.put('events', event);
   return due.filter(
     (change) => !isRecount(change) && !(taken.has(keyOf(change)) && isReversible(change, stored(change))),
   );
@@ -53,9 +57,9 @@ export function takeBackEntry(board: Board, listed: BinEntry, writes: Writes): P
     const returning = new Set(changes.filter(({ after }) => !after).map(keyOf));
     const missing = changes
       .flatMap(parentsOf)
-      .filter((parent) => !board.records[parent.table].get(parent.id) && !returning.has(keyOf(parent)));
+      .filter((parent) => !isStored(board, parent) && !returning.has(keyOf(parent)));
     const by = await obstacle(board, changes, missing, later);
-    return by ? { code: 'blocked', by } : takeBack(board, withoutParents(changes, missing), writes);
+    return by ? { code: 'blocked', by } : takeBack(board, changes, writes);
   });
 }
 

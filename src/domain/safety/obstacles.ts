@@ -17,15 +17,26 @@ export function parentsOf({ table, before, after }: Change): Parent[] {
   ];
 }
 
-/** The same changes, with each deleted event cut loose from parents that are gone for good. */
-export function withoutParents(changes: readonly Change[], gone: readonly Parent[]): Change[] {
-  const keys = new Set(gone.map(keyOf));
-  return changes.map((change) =>
-    parentsOf(change).reduce((loose, parent) => {
-      const link = parent.table === 'events' ? 'seriesId' : 'calendarId';
-      return keys.has(keyOf(parent)) ? { ...loose, before: { ...(loose.before as EventRecord), [link]: null } } : loose;
-    }, change),
-  );
+/** The events that some changes would leave without their series or calendar, each cut loose from what is gone. */
+export function cutLoose(
+  events: readonly EventRecord[],
+  changes: readonly Change[],
+  isStored: (parent: Parent) => boolean,
+): EventRecord[] {
+  if (!changes.some(({ table }) => table === 'events' || table === 'calendars')) return [];
+  const stays = new Map(changes.map((change) => [keyOf(change), change.after !== null]));
+  function loosened(event: EventRecord, untouchedStays: typeof isStored): EventRecord[] {
+    const link = (table: Parent['table'], id: string | null): string | null =>
+      id && (stays.get(keyOf({ table, id })) ?? untouchedStays({ table, id })) ? id : null;
+    const [seriesId, calendarId] = [link('events', event.seriesId), link('calendars', event.calendarId)];
+    return seriesId === event.seriesId && calendarId === event.calendarId ? [] : [{ ...event, seriesId, calendarId }];
+  }
+  const kept = events.filter(({ id }) => !stays.has(keyOf({ table: 'events', id })));
+  const written = changes.flatMap(({ table, after }) => (table === 'events' && after ? [after as EventRecord] : []));
+  return [
+    ...kept.flatMap((event) => loosened(event, () => true)),
+    ...written.flatMap((event) => loosened(event, isStored)),
+  ];
 }
 
 /** Tells whether a later change is what left some changes stuck, or what deleted one of some parents. */
